@@ -1,0 +1,6 @@
+module.exports = {
+  arrowParens: 'avoid',
+  singleQuote: true,
+  plugins: ['prettier-plugin-tailwindcss'],
+  tailwindFunctions: ['clsx'],
+};
