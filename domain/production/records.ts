@@ -1,0 +1,20 @@
+import * as v from 'valibot';
+import * as column from '../storage/columns';
+
+export const productionLogSchema = v.object({
+  id: column.id,
+  recipeId: v.nullable(column.id),
+  productName: column.name,
+  quantity: column.positive,
+  yieldLabel: column.label,
+  producedOn: column.day,
+  bakerName: column.label,
+  /** `toNameKey(bakerName)`, indexed for the baker filter. Case folding can lengthen it. */
+  bakerKey: column.notes,
+  notes: column.notes,
+  /** The `quantity` for which stock was taken, or null if none was. */
+  deductedQuantity: v.nullable(column.positive),
+  createdAt: column.timestamp,
+});
+
+export type ProductionLog = v.InferOutput<typeof productionLogSchema>;

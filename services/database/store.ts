@@ -1,0 +1,13 @@
+import type { Change } from '../../domain/storage/action';
+import type { Reader } from '../../domain/storage/reader';
+import type { Snapshot } from '../../domain/storage/tables';
+
+/** The storage primitives on which `createRepository` builds. */
+export interface Store {
+  list: Reader['list'];
+  /** Serializes writers. `commit` and `replaceAll` are called inside `work` only. */
+  runExclusive<T>(work: () => Promise<T>): Promise<T>;
+  /** Atomically applies `changes`, which hold at most one change per row. */
+  commit(changes: Change[]): Promise<void>;
+  replaceAll(snapshot: Snapshot): Promise<void>;
+}
