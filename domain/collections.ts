@@ -25,6 +25,17 @@ export function groupBy<T, K>(
   return groups;
 }
 
+/** Removes `item` if it is present, and appends it otherwise. */
+export function toggleItem<T>(items: readonly T[], item: T): T[] {
+  return items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];
+}
+
+export function getId(item: { id: string }): string {
+  return item.id;
+}
+
 export function indexById<T extends { id: string }>(
   items: readonly T[],
 ): Map<string, T> {

@@ -13,6 +13,8 @@ export interface DayRange {
   to: Day;
 }
 
+export const REVERSED_RANGE_MESSAGE = 'From must not be later than To.';
+
 export function toDay(date: Date): Day {
   return formatISO(date, { representation: 'date' });
 }
@@ -45,7 +47,9 @@ const DAY_PATTERNS = {
   standard: 'EEE d MMM yyyy',
   date: 'd MMM yyyy',
   weekday: 'EEE d MMM',
+  weekdayName: 'EEEE',
   short: 'd MMM',
+  column: 'EEE\nd',
   month: 'MMMM yyyy',
 };
 
@@ -56,14 +60,22 @@ export function formatDay(
   return format(toLocalDate(day), DAY_PATTERNS[style]);
 }
 
-export function formatRelativeDay(day: Day, today: Day): string {
+/** Names the days next to `today`, and formats any other in `style`. */
+export function formatRelativeDay(
+  day: Day,
+  today: Day,
+  style?: keyof typeof DAY_PATTERNS,
+): string {
   const labels = {
     [shiftDay(today, -1)]: 'Yesterday',
     [today]: 'Today',
     [shiftDay(today, 1)]: 'Tomorrow',
   };
   const isCurrentYear = day.slice(0, 4) === today.slice(0, 4);
-  return labels[day] ?? formatDay(day, isCurrentYear ? 'weekday' : 'standard');
+  return (
+    labels[day] ??
+    formatDay(day, style ?? (isCurrentYear ? 'weekday' : 'standard'))
+  );
 }
 
 /** Formats an ISO timestamp as local 24-hour time. */

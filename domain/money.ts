@@ -29,14 +29,14 @@ export function formatUnitPrice(
 
 /**
  * Rounds each of `amounts` to cents so that the results sum to the rounded
- * total (largest remainder method).
+ * `total` (largest remainder method).
  */
-export function apportionCents(amounts: number[]): number[] {
+export function apportionCents(amounts: number[], total: number): number[] {
   const shares = amounts.map(amount => {
     const exactCents = roundDecimal(amount * 100, 6);
     return { cents: Math.floor(exactCents), remainder: exactCents % 1 };
   });
-  const totalCents = roundDecimal(sumBy(amounts, amount => amount) * 100, 0);
+  const totalCents = roundDecimal(total * 100, 0);
   const missingCents = totalCents - sumBy(shares, share => share.cents);
   const roundedUp = [...shares]
     .sort((a, b) => b.remainder - a.remainder)

@@ -1,21 +1,26 @@
-import { joinNames, toNameKey } from '../names';
-import { readRecipesUsing } from '../recipes/usage';
-import { fail, failField, succeed, type Result } from '../result';
+import { toNameKey } from '../names';
+import { filterUsedIngredientIds, validateUnused } from '../recipes/usage';
+import { fail, failField, type Result } from '../result';
 import { commitChanges, deleteRow, type Action } from '../storage/action';
 import type { Reader } from '../storage/reader';
 import {
   applyIngredientValues,
-  type IngredientUpdate,
   type IngredientValues,
 } from './applyIngredientValues';
 import { deleteHistory } from './changeStockUnit';
-import { INGREDIENT_DELETED_MESSAGE } from './records';
+import { INGREDIENT_DELETED_MESSAGE, type Ingredient } from './records';
+
+export interface SavedIngredient {
+  ingredient: Ingredient;
+  /** True when a replaced price changed the cost of at least one recipe. */
+  hasPriceImpact: boolean;
+}
 
 /** Creates an ingredient when `id` is undefined, and updates it otherwise. */
 export function saveIngredient(
   id: string | undefined,
   values: Partial<IngredientValues>,
-): Action<Omit<IngredientUpdate, 'changes'>> {
+): Action<SavedIngredient> {
   return async context => {
     const stored =
       id === undefined ? null : await context.reader.get('ingredients', id);
@@ -39,19 +44,23 @@ export function saveIngredient(
     if (!update.ok) {
       return update;
     }
-    const { changes, ...outcome } = update.value;
-    return commitChanges(changes, outcome);
+    const { changes, ingredient, isRepriced } = update.value;
+    const usedIds = await filterUsedIngredientIds(
+      context.reader,
+      isRepriced ? [ingredient.id] : [],
+    );
+    return commitChanges(changes, {
+      ingredient,
+      hasPriceImpact: usedIds.length > 0,
+    });
   };
 }
 
-export async function validateIngredientDeletion(
+export function validateIngredientDeletion(
   reader: Reader,
   ingredientId: string,
 ): Promise<Result<null>> {
-  const recipes = await readRecipesUsing(reader, { ingredientId });
-  return recipes.length > 0
-    ? fail(`Remove it from these recipes first: ${joinNames(recipes)}`)
-    : succeed(null);
+  return validateUnused(reader, { ingredientId });
 }
 
 export function deleteIngredient(id: string): Action {

@@ -35,14 +35,16 @@ export interface IngredientUpdate {
   isRepriced: boolean;
 }
 
-function createIngredient(
-  values: Partial<IngredientValues>,
+/** Returns an ingredient with no stock, price or history. */
+export function createIngredient(
+  { name, unit }: Pick<Ingredient, 'name' | 'unit'>,
   { now, createId }: ActionContext,
 ): Ingredient {
   return {
     ...DEFAULT_INGREDIENT_VALUES,
     id: createId(),
-    unit: values.unit ?? DEFAULT_INGREDIENT_VALUES.unit,
+    name,
+    unit,
     lastSequence: 0,
     countedSequence: 0,
     createdAt: now.toISOString(),
@@ -60,7 +62,9 @@ export async function applyIngredientValues(
   { stockQty, ...values }: Partial<IngredientValues>,
   context: ActionContext,
 ): Promise<Result<IngredientUpdate>> {
-  const original = stored ?? createIngredient(values, context);
+  const original =
+    stored ??
+    createIngredient({ ...DEFAULT_INGREDIENT_VALUES, ...values }, context);
   const converted = await changeStockUnit(
     original,
     values.unit ?? original.unit,

@@ -26,6 +26,7 @@ import {
   DEFAULT_INGREDIENT_VALUES,
   type IngredientValues,
 } from './applyIngredientValues';
+import { toPackUnitPrice } from './pricing';
 import type { Ingredient, IngredientRole } from './records';
 
 export interface IngredientForm {
@@ -162,13 +163,13 @@ export function parsePricing(
   if (packQty === null) {
     return failField('packQty', 'Enter the size of the pack');
   }
-  if (packPrice / packQty > MAX_NUMBER) {
+  const price = toPackUnitPrice(packPrice, packQty, packUnit);
+  if (price.unitPrice > MAX_NUMBER) {
     return failField('packPrice', TOO_LARGE_MESSAGE);
   }
   return succeed({
     ...parsed.value,
-    unitPrice: packPrice / packQty,
-    priceUnit: packUnit,
+    ...price,
   });
 }
 

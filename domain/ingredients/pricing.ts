@@ -35,6 +35,15 @@ export function isSamePrice(a: Price, b: Price): boolean {
   );
 }
 
+/** Derives the unit price from a pack, unrounded. */
+export function toPackUnitPrice(
+  packPrice: number,
+  packQty: number,
+  packUnit: Unit | null,
+): Price & { unitPrice: number } {
+  return { unitPrice: packPrice / packQty, priceUnit: packUnit };
+}
+
 /** Returns the size of one pack in the stock unit, or null without a pack. */
 export function getPackSize({
   packQty,
@@ -61,12 +70,13 @@ export function sumCosts(costs: readonly (number | null)[]): CostTotal {
 
 export function calculateStockValue(
   ingredients: readonly Ingredient[],
+  getQty = (ingredient: Ingredient): number => ingredient.stockQty,
 ): CostTotal {
   return sumCosts(
     ingredients
-      .filter(ingredient => ingredient.stockQty > 0)
+      .filter(ingredient => getQty(ingredient) > 0)
       .map(ingredient =>
-        calculateCost(ingredient, ingredient.stockQty, ingredient.unit),
+        calculateCost(ingredient, getQty(ingredient), ingredient.unit),
       ),
   );
 }

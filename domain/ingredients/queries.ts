@@ -1,7 +1,21 @@
 import { sortByName } from '../names';
-import type { Reader } from '../storage/reader';
+import type { Page, Reader } from '../storage/reader';
 import { isLowStock } from '../stock/levels';
-import type { Ingredient } from './records';
+import type { Ingredient, PriceChange } from './records';
+
+/** Returns an ingredient's prices, newest first. */
+export function readPriceHistory(
+  reader: Reader,
+  ingredientId: string,
+  page: Page<PriceChange>,
+): Promise<PriceChange[]> {
+  return reader.list('priceChanges', {
+    where: { ingredientId },
+    orderBy: ['at', 'id'],
+    descending: true,
+    ...page,
+  });
+}
 
 export async function readIngredients(reader: Reader): Promise<Ingredient[]> {
   return sortByName(await reader.list('ingredients'));

@@ -5,13 +5,16 @@ const MAX_EXACT_INPUT_DECIMALS = 9;
 /** Matches `1,500` and `1.500`, where the separator may be a group or a decimal mark. */
 export const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
+/** Drops the digits that hold binary representation error: 0.1 × 3 becomes 0.3. */
+export function removeFloatNoise(value: number): number {
+  return Number(value.toPrecision(RELIABLE_DIGITS));
+}
+
 /** Returns |value| × 10^decimals, rounded half up without binary representation error. */
 function toScaledInteger(value: number, decimals: number): number {
   const scaled = Math.abs(value) * 10 ** decimals;
   const hasSpareDigits = scaled < 10 ** (RELIABLE_DIGITS - 2);
-  return Math.round(
-    hasSpareDigits ? Number(scaled.toPrecision(RELIABLE_DIGITS)) : scaled,
-  );
+  return Math.round(hasSpareDigits ? removeFloatNoise(scaled) : scaled);
 }
 
 /** Rounds half away from zero, as in decimal arithmetic. Never returns -0. */
@@ -23,6 +26,9 @@ export function roundDecimal(value: number, decimals: number): number {
 /** Formats with exactly `decimals` fraction digits, never in exponent notation. */
 export function formatFixed(value: number, decimals: number): string {
   const scaled = toScaledInteger(value, decimals);
+  if (scaled === Infinity) {
+    return '∞';
+  }
   const digits = BigInt(scaled)
     .toString()
     .padStart(decimals + 1, '0');

@@ -12,8 +12,9 @@ export const productionLogSchema = v.object({
   /** `toNameKey(bakerName)`, indexed for the baker filter. Case folding can lengthen it. */
   bakerKey: column.notes,
   notes: column.notes,
-  /** The `quantity` for which stock was taken, or null if none was. */
+  /** The `quantity` and `recipeId` for which stock was last taken; null if none was. */
   deductedQuantity: v.nullable(column.positive),
+  deductedRecipeId: v.nullable(column.id),
   createdAt: column.timestamp,
 });
 

@@ -1,4 +1,6 @@
 import { getDistinct } from '../collections';
+import { joinNames } from '../names';
+import { fail, succeed, type Result } from '../result';
 import type { Query, Reader } from '../storage/reader';
 import type { Recipe, RecipeLine } from './records';
 
@@ -20,6 +22,28 @@ export async function readRecipesUsing(
   return reader.list('recipes', {
     where: { id: { oneOf: await readParentIds(reader, where) } },
   });
+}
+
+/** Fails, naming the recipes, if any line matches `where`. */
+export async function validateUnused(
+  reader: Reader,
+  where: LineFilter,
+): Promise<Result<null>> {
+  const recipes = await readRecipesUsing(reader, where);
+  return recipes.length > 0
+    ? fail(`Remove it from these recipes first: ${joinNames(recipes)}`)
+    : succeed(null);
+}
+
+/** Returns those of `ingredientIds` that a recipe line links. */
+export async function filterUsedIngredientIds(
+  reader: Reader,
+  ingredientIds: string[],
+): Promise<string[]> {
+  const lines = await reader.list('recipeLines', {
+    where: { ingredientId: { oneOf: ingredientIds } },
+  });
+  return getDistinct(lines.map(line => line.ingredientId));
 }
 
 /** Returns the ids of the recipes that contain a line matching `where`, at any depth. */

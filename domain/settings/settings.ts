@@ -1,12 +1,6 @@
 import { formatInputNumber } from '../numbers/formatNumber';
 import { parsePercent } from '../numbers/numberFields';
-import {
-  combineFields,
-  fail,
-  failField,
-  succeed,
-  type Result,
-} from '../result';
+import { combineFields, fail, succeed, type Result } from '../result';
 import { commitChanges, saveRow, type Action } from '../storage/action';
 import type { Reader } from '../storage/reader';
 import { createEmptySnapshot, type Snapshot } from '../storage/tables';
@@ -64,12 +58,8 @@ export function createInitialSnapshot(): Snapshot {
   return { ...createEmptySnapshot(), settings: [DEFAULT_SETTINGS] };
 }
 
-export function parseDeleteConfirmation({
-  confirmation,
-}: {
-  confirmation: string;
-}): Result<null> {
+export function parseDeleteConfirmation(confirmation: string): Result<null> {
   return confirmation.trim().toUpperCase() === DELETE_CONFIRMATION
     ? succeed(null)
-    : failField('confirmation', `Type ${DELETE_CONFIRMATION} to go ahead`);
+    : fail(`Type ${DELETE_CONFIRMATION} to go ahead`);
 }

@@ -20,7 +20,10 @@ export interface Query<R> {
   limit?: number;
 }
 
+export type Page<R> = Pick<Query<R>, 'after' | 'limit'>;
+
 export interface Reader {
   list<T extends TableName>(table: T, query?: Query<Row<T>>): Promise<Row<T>[]>;
   get<T extends TableName>(table: T, id: string): Promise<Row<T> | null>;
+  count(table: TableName): Promise<number>;
 }

@@ -2,6 +2,7 @@ import type { Reader } from '../../domain/storage/reader';
 import type { TableName } from '../../domain/storage/tables';
 import type { Observer, Repository } from '../repository';
 import { createReader } from './createReader';
+import type { Store } from './store';
 
 type ChangeListener = (changedTables: Set<TableName>) => void;
 
@@ -14,7 +15,7 @@ interface QueryObserver {
  * Re-runs each observed read when a table that it read changes. Observers run
  * outside the write, so one that throws cannot make a committed write reject.
  */
-export function createQueryObserver(list: Reader['list']): QueryObserver {
+export function createQueryObserver(store: Store): QueryObserver {
   const listeners = new Set<ChangeListener>();
 
   function observe<T>(
@@ -22,10 +23,7 @@ export function createQueryObserver(list: Reader['list']): QueryObserver {
     observer: Observer<T>,
   ): () => void {
     const tablesRead = new Set<TableName>();
-    const trackingReader = createReader((table, query) => {
-      tablesRead.add(table);
-      return list(table, query);
-    });
+    const trackingReader = createReader(store, table => tablesRead.add(table));
     let latestRunId = 0;
 
     // A superseded run may have read across a write, so its outcome is discarded.

@@ -38,8 +38,8 @@ export async function createRepository(
   store: Store,
   getCurrentTime: () => Date,
 ): Promise<Repository> {
-  const reader = createReader(store.list);
-  const { observe, notifyObservers } = createQueryObserver(store.list);
+  const reader = createReader(store);
+  const { observe, notifyObservers } = createQueryObserver(store);
 
   async function commitBatch(changes: Change[]): Promise<void> {
     if (changes.length === 0) {

@@ -61,6 +61,8 @@ export function createWatermelonStore(
       }
     },
 
+    count: table => database.get(table).query().fetchCount(),
+
     runExclusive: work => database.write(work),
 
     async commit(changes) {

@@ -10,6 +10,7 @@ export const INDEXES: { [T in TableName]?: (keyof Row<T>)[][] } = {
     ['recipeId'],
   ],
   planItems: [['day'], ['recipeId']],
+  costEstimates: [['savedAt', 'id']],
   estimateItems: [['estimateId'], ['recipeId']],
   overheadLines: [['estimateId']],
   checklistTicks: [['day']],

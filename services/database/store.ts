@@ -3,8 +3,7 @@ import type { Reader } from '../../domain/storage/reader';
 import type { Snapshot } from '../../domain/storage/tables';
 
 /** The storage primitives on which `createRepository` builds. */
-export interface Store {
-  list: Reader['list'];
+export interface Store extends Omit<Reader, 'get'> {
   /** Serializes writers. `commit` and `replaceAll` are called inside `work` only. */
   runExclusive<T>(work: () => Promise<T>): Promise<T>;
   /** Atomically applies `changes`, which hold at most one change per row. */

@@ -20,21 +20,19 @@ const name = 'prices.csv';
 const bytes = Uint8Array.from({ length: 256 }, (_, index) => index);
 
 function mockSelection(size: number | null) {
-  jest
-    .mocked(pick)
-    .mockResolvedValue([
-      {
-        uri,
-        name,
-        size,
-        error: null,
-        type: 'text/csv',
-        nativeType: 'text/csv',
-        isVirtual: false,
-        convertibleToMimeTypes: null,
-        hasRequestedType: true,
-      },
-    ]);
+  jest.mocked(pick).mockResolvedValue([
+    {
+      uri,
+      name,
+      size,
+      error: null,
+      type: 'text/csv',
+      nativeType: 'text/csv',
+      isVirtual: false,
+      convertibleToMimeTypes: null,
+      hasRequestedType: true,
+    },
+  ]);
 }
 
 beforeEach(() => {

@@ -1,0 +1,77 @@
+import clsx from 'clsx';
+import {
+  useContext,
+  useEffect,
+  useRef,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react';
+import { View } from 'react-native';
+import { ScrollContext } from '../../contexts/ScrollContext';
+import Typography from '../Typography';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  className?: string;
+}
+
+interface FieldFrameProps extends FieldProps, PropsWithChildren {
+  /** Scrolls the whole field into view when it becomes true. */
+  isExpanded?: boolean;
+}
+
+/** The label above a control, and its error or hint below. */
+export default function FieldFrame({
+  label,
+  hint,
+  error,
+  className,
+  isExpanded = false,
+  children,
+}: FieldFrameProps): ReactElement {
+  const frameRef = useRef<View>(null);
+  const scroll = useContext(ScrollContext);
+
+  useEffect(() => {
+    if (isExpanded && frameRef.current) {
+      scroll?.revealView(frameRef.current);
+    }
+  }, [isExpanded, scroll]);
+
+  useEffect(() => {
+    const frame = frameRef.current;
+    if (!error || !frame) {
+      return;
+    }
+    scroll?.invalidFields.add(frame);
+    return () => {
+      scroll?.invalidFields.delete(frame);
+    };
+  }, [error, scroll]);
+
+  return (
+    <View
+      ref={frameRef}
+      collapsable={false}
+      className={clsx('gap-1.5', className)}
+    >
+      <Typography variant="label">{label}</Typography>
+      {children}
+      {error ? (
+        <Typography
+          variant="label"
+          color="danger"
+          role="alert"
+          aria-live="polite"
+        >
+          {error}
+        </Typography>
+      ) : null}
+      {hint && !error ? (
+        <Typography variant="caption">{hint}</Typography>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,67 @@
+import clsx from 'clsx';
+import type { ReactElement, Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { usePalette } from '../../hooks/usePalette';
+import Typography from '../Typography';
+import { getFieldClasses } from './fieldClasses';
+import FieldFrame, { type FieldProps } from './FieldFrame';
+
+const NUMERIC_PROPS: TextInputProps = {
+  inputMode: 'decimal',
+  selectTextOnFocus: true,
+  autoCorrect: false,
+};
+
+export interface TextFieldProps extends FieldProps, TextInputProps {
+  isNumeric?: boolean;
+  /** The unit or currency, shown at the end of the field. */
+  suffix?: string;
+  ref?: Ref<TextInput>;
+}
+
+export default function TextField({
+  label,
+  hint,
+  error,
+  className,
+  isNumeric = false,
+  suffix,
+  multiline,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <FieldFrame label={label} hint={hint} error={error} className={className}>
+      <View className={clsx('flex-row items-center', getFieldClasses(error))}>
+        <TextInput
+          aria-label={label}
+          accessibilityHint={error ?? hint}
+          multiline={multiline}
+          textAlignVertical={multiline ? 'top' : 'center'}
+          returnKeyType={multiline ? 'default' : 'done'}
+          autoComplete="off"
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={palette.muted}
+          cursorColor={palette.brand}
+          className={clsx(
+            'min-h-[50px] min-w-0 flex-1 rounded-field px-3.5 py-3 font-body text-strong',
+            suffix && 'pr-1',
+            isNumeric ? 'text-[18px]' : 'text-[16px]',
+            multiline && 'h-32',
+          )}
+          {...(isNumeric ? NUMERIC_PROPS : null)}
+          {...inputProps}
+        />
+        {suffix ? (
+          <Typography
+            variant="caption"
+            numberOfLines={1}
+            className="max-w-[45%] pr-3.5"
+          >
+            {suffix}
+          </Typography>
+        ) : null}
+      </View>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+import { DEFAULT_SETTINGS } from '../domain/settings/records';
+
+export const SettingsContext = createContext(DEFAULT_SETTINGS);

@@ -1,0 +1,37 @@
+import type { Recipe } from '../recipes/records';
+import {
+  readWeighOut,
+  WEIGH_OUT_ID_PREFIX,
+  type WeighOut,
+} from '../recipes/weighOut';
+import { readBulkEntries, type BulkEntryKind } from '../stock/bulkEntry';
+import type { Reader } from '../storage/reader';
+
+export interface UnfinishedWork {
+  weighOuts: (WeighOut & { recipe: Recipe })[];
+  bulkEntries: { kind: BulkEntryKind; itemCount: number }[];
+}
+
+export async function readUnfinishedWork(
+  reader: Reader,
+): Promise<UnfinishedWork> {
+  const work: UnfinishedWork = { weighOuts: [], bulkEntries: [] };
+  for (const { id } of await reader.list('drafts')) {
+    if (id === 'delivery' || id === 'stocktake') {
+      work.bulkEntries.push({
+        kind: id,
+        itemCount: Object.keys(await readBulkEntries(reader, id)).length,
+      });
+      continue;
+    }
+    const recipe = await reader.get(
+      'recipes',
+      id.slice(WEIGH_OUT_ID_PREFIX.length),
+    );
+    const weighOut = recipe && (await readWeighOut(reader, recipe.id));
+    if (recipe && weighOut) {
+      work.weighOuts.push({ ...weighOut, recipe });
+    }
+  }
+  return work;
+}

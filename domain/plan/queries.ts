@@ -1,0 +1,137 @@
+import {
+  getDistinct,
+  getRequired,
+  indexById,
+  sortByPosition,
+  sumBy,
+} from '../collections';
+import type { Day } from '../days';
+import { sortByText } from '../names';
+import {
+  expandRecipes,
+  type Expansion,
+  type IngredientRequirement,
+} from '../recipes/expandRecipes';
+import { readRecipeGraph } from '../recipes/graph';
+import type { Recipe } from '../recipes/records';
+import { scaleToQuantity, type Scale } from '../recipes/scale';
+import { calculateShortfall } from '../stock/levels';
+import type { Comparison, Reader } from '../storage/reader';
+import type { PlanItem } from './records';
+
+export interface PlannedProduct {
+  item: PlanItem;
+  recipe: Recipe;
+  /** The sum of the recipe's log entries on the planned day. */
+  loggedQuantity: number;
+  remainingQuantity: number;
+}
+
+/** The sub-recipes and ingredients cover only what has not been logged yet. */
+export interface Plan extends Expansion {
+  products: PlannedProduct[];
+  /** Shortages first. */
+  ingredients: (IngredientRequirement & { shortfall: number })[];
+}
+
+export async function readPlannedProducts(
+  reader: Reader,
+  day: Day | Comparison<Day>,
+): Promise<PlannedProduct[]> {
+  const items = await reader.list('planItems', { where: { day } });
+  if (items.length === 0) {
+    return [];
+  }
+  const recipeIds = getDistinct(items.map(item => item.recipeId));
+  const recipes = indexById(
+    await reader.list('recipes', { where: { id: { oneOf: recipeIds } } }),
+  );
+  const logs = await reader.list('productionLogs', {
+    where: { producedOn: day },
+  });
+  return sortByPosition(items).map(item => {
+    const loggedQuantity = sumBy(
+      logs.filter(
+        log => log.recipeId === item.recipeId && log.producedOn === item.day,
+      ),
+      log => log.quantity,
+    );
+    return {
+      item,
+      recipe: getRequired(recipes, item.recipeId),
+      loggedQuantity,
+      remainingQuantity: calculateShortfall(loggedQuantity, item.quantity),
+    };
+  });
+}
+
+/** Returns the scale of what is left to make, or of the whole item once it is logged. */
+export function getPlannedScale({
+  item,
+  recipe,
+  remainingQuantity,
+}: PlannedProduct): Scale {
+  return scaleToQuantity(recipe, remainingQuantity || item.quantity);
+}
+
+export async function readPlan(
+  reader: Reader,
+  day: Day | Comparison<Day>,
+): Promise<Plan> {
+  const products = await readPlannedProducts(reader, day);
+  const roots = products
+    .filter(({ remainingQuantity }) => remainingQuantity > 0)
+    .map(product => ({
+      recipeId: product.recipe.id,
+      ...getPlannedScale(product),
+    }));
+  const graph = await readRecipeGraph(
+    reader,
+    getDistinct(roots.map(root => root.recipeId)),
+  );
+  const expansion = expandRecipes(graph, roots);
+  const ingredients = sortByText(
+    expansion.ingredients,
+    ({ ingredient }) => ingredient.name,
+  )
+    .map(requirement => ({
+      ...requirement,
+      shortfall: calculateShortfall(
+        requirement.ingredient.stockQty,
+        requirement.qty,
+      ),
+    }))
+    .sort((a, b) => Math.sign(b.shortfall) - Math.sign(a.shortfall));
+  return { ...expansion, products, ingredients };
+}
+
+export interface EarlierPlan {
+  day: Day;
+  products: PlannedProduct[];
+}
+
+const EARLIER_PLAN_COUNT = 7;
+
+/** Returns the latest planned days before `day`. */
+export async function readEarlierPlans(
+  reader: Reader,
+  day: Day,
+): Promise<EarlierPlan[]> {
+  const plans: EarlierPlan[] = [];
+  while (plans.length < EARLIER_PLAN_COUNT) {
+    const [item] = await reader.list('planItems', {
+      where: { day: { lt: plans.at(-1)?.day ?? day } },
+      orderBy: ['day'],
+      descending: true,
+      limit: 1,
+    });
+    if (!item) {
+      break;
+    }
+    plans.push({
+      day: item.day,
+      products: await readPlannedProducts(reader, item.day),
+    });
+  }
+  return plans;
+}

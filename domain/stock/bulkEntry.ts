@@ -1,0 +1,213 @@
+import * as v from 'valibot';
+import { readDraft } from '../drafts/drafts';
+import { getPackSize } from '../ingredients/pricing';
+import type { Ingredient } from '../ingredients/records';
+import { formatUnambiguous } from '../numbers/formatNumber';
+import { parseNonNegative, parseOptional } from '../numbers/numberFields';
+import { MAX_NUMBER, TOO_LARGE_MESSAGE } from '../numbers/parseNumber';
+import type { OrderLine } from '../plan/orderList';
+import {
+  combineFields,
+  fail,
+  failField,
+  succeed,
+  type Result,
+} from '../result';
+import * as column from '../storage/columns';
+import type { Reader } from '../storage/reader';
+import { convertQty, isSameFamily } from '../units';
+import { isLowStock, snapStock } from './levels';
+
+/** Also the id of the draft that holds the unfinished entries. */
+export type BulkEntryKind = 'delivery' | 'stocktake';
+
+const bulkEntrySchema = v.object({
+  packs: v.string(),
+  loose: v.string(),
+  /** Delivery only: the new pack price, or the new unit price without a pack. */
+  price: v.string(),
+  /** The ingredient's unit, stock and `lastSequence` when the row was last edited. */
+  unit: column.unit,
+  bookQty: v.number(),
+  sequence: column.index,
+});
+
+/** One row of a delivery or stocktake, as typed. */
+export type BulkEntry = v.InferOutput<typeof bulkEntrySchema>;
+export type BulkEntryText = Pick<BulkEntry, 'packs' | 'loose' | 'price'>;
+/** Non-blank rows, keyed by ingredient id. */
+export type BulkEntries = Record<string, BulkEntry>;
+
+export interface ParsedBulkEntry {
+  /** Packs plus loose, in the stock unit. Null if only a price was typed. */
+  qty: number | null;
+  price: number | null;
+}
+
+export async function readBulkEntries(
+  reader: Reader,
+  kind: BulkEntryKind,
+): Promise<BulkEntries> {
+  return (
+    (await readDraft(reader, kind, v.record(v.string(), bulkEntrySchema))) ?? {}
+  );
+}
+
+/** Returns `entries` with `text` applied to the ingredient's row, which is removed once blank. */
+export function updateBulkEntry(
+  entries: BulkEntries,
+  ingredient: Ingredient,
+  text: Partial<BulkEntryText>,
+): BulkEntries {
+  const { [ingredient.id]: previous, ...others } = entries;
+  const { packs = '', loose = '', price = '' } = { ...previous, ...text };
+  if ((packs + loose + price).trim() === '') {
+    return others;
+  }
+  // A loose amount keeps the unit in which it was typed.
+  const unit = previous?.loose && loose ? previous.unit : ingredient.unit;
+  const bookQty = isSameFamily(unit, ingredient.unit)
+    ? convertQty(ingredient.stockQty, ingredient.unit, unit)
+    : 0;
+  return {
+    ...others,
+    [ingredient.id]: {
+      packs,
+      loose,
+      price,
+      unit,
+      bookQty,
+      sequence: ingredient.lastSequence,
+    },
+  };
+}
+
+/** A delivery lists the likely items first: those already entered, then those that are low. */
+export function sortForEntry(
+  ingredients: Ingredient[],
+  kind: BulkEntryKind,
+  entries: BulkEntries,
+): Ingredient[] {
+  const getPriority = (ingredient: Ingredient): number =>
+    ingredient.id in entries ? 2 : Number(isLowStock(ingredient));
+  return kind === 'delivery'
+    ? [...ingredients].sort((a, b) => getPriority(b) - getPriority(a))
+    : ingredients;
+}
+
+export function toDeliveryEntries(lines: OrderLine[]): BulkEntries {
+  return lines.reduce<BulkEntries>(
+    (entries, { ingredient, packCount, qty }) =>
+      updateBulkEntry(
+        entries,
+        ingredient,
+        packCount === null
+          ? { loose: formatUnambiguous(qty) }
+          : { packs: String(packCount) },
+      ),
+    {},
+  );
+}
+
+export function parseBulkEntry(
+  entry: BulkEntry,
+  ingredient: Ingredient,
+): Result<ParsedBulkEntry> {
+  const fields = combineFields({
+    packs: parseOptional(parseNonNegative, entry.packs),
+    loose: parseOptional(parseNonNegative, entry.loose, { unit: entry.unit }),
+    price: parseOptional(parseNonNegative, entry.price),
+  });
+  if (!fields.ok) {
+    return fields;
+  }
+  const { packs, loose, price } = fields.value;
+  const packSize = getPackSize(ingredient);
+  if (!isSameFamily(entry.unit, ingredient.unit)) {
+    return failField(
+      'loose',
+      'The stock unit has changed. Clear this row and enter it again',
+    );
+  }
+  if (packs !== null && packSize === null) {
+    return failField(
+      'packs',
+      'This no longer has a pack size. Clear Packs and enter the amount',
+    );
+  }
+  if (packs === null && loose === null) {
+    return succeed({ qty: null, price });
+  }
+  const qty = snapStock(
+    (packs ?? 0) * (packSize ?? 0) +
+      convertQty(loose ?? 0, entry.unit, ingredient.unit),
+  );
+  return qty > MAX_NUMBER
+    ? failField('loose', TOO_LARGE_MESSAGE)
+    : succeed({ qty, price });
+}
+
+/** Returns `countedQty` minus the stock on the books when it was counted, in the stock unit. */
+export function calculateVariance(
+  entry: BulkEntry,
+  ingredient: Ingredient,
+  countedQty: number,
+): number {
+  return snapStock(
+    countedQty - convertQty(entry.bookQty, entry.unit, ingredient.unit),
+  );
+}
+
+export interface BulkRow extends ParsedBulkEntry {
+  ingredient: Ingredient;
+  entry: BulkEntry;
+}
+
+/** Parses the rows of `ingredients` that have an entry, keyed by ingredient id. */
+export function parseBulkRows(
+  entries: BulkEntries,
+  ingredients: readonly Ingredient[],
+): Record<string, Result<BulkRow>> {
+  const rows: Record<string, Result<BulkRow>> = {};
+  for (const ingredient of ingredients) {
+    const entry = entries[ingredient.id];
+    if (entry) {
+      const parsed = parseBulkEntry(entry, ingredient);
+      rows[ingredient.id] = parsed.ok
+        ? succeed({ ...parsed.value, ingredient, entry })
+        : parsed;
+    }
+  }
+  return rows;
+}
+
+export function listValidRows(
+  entries: BulkEntries,
+  ingredients: readonly Ingredient[],
+): BulkRow[] {
+  return Object.values(parseBulkRows(entries, ingredients)).flatMap(row =>
+    row.ok ? [row.value] : [],
+  );
+}
+
+/** Fails, naming the ingredient, if any row is invalid. Rows of deleted ingredients are skipped. */
+export async function readBulkRows(
+  reader: Reader,
+  entries: BulkEntries,
+): Promise<Result<BulkRow[]>> {
+  const ingredients = await reader.list('ingredients', {
+    where: { id: { oneOf: Object.keys(entries) } },
+  });
+  const results = parseBulkRows(entries, ingredients);
+  const rows: BulkRow[] = [];
+  for (const { id, name } of ingredients) {
+    const result = results[id];
+    if (!result?.ok) {
+      return failField(id, `${name}: ${result?.message}`);
+    }
+    rows.push(result.value);
+  }
+  return rows.length > 0
+    ? succeed(rows)
+    : fail('Enter an amount for at least one item');
+}

@@ -1,0 +1,95 @@
+import { sumBy } from '../collections';
+import {
+  calculateCost,
+  calculateStockValue,
+  sumCosts,
+  type CostTotal,
+} from '../ingredients/pricing';
+import type { Ingredient } from '../ingredients/records';
+import { commitChanges, deleteRow, type Action } from '../storage/action';
+import {
+  calculateVariance,
+  readBulkRows,
+  type BulkEntries,
+  type BulkRow,
+} from './bulkEntry';
+import { isCount, recordCount, toLedgerChanges } from './ledger';
+
+export interface StocktakeSummary {
+  varianceValue: CostTotal;
+  /** The value of all stock once the count is saved. */
+  stockValue: CostTotal;
+}
+
+export function summarizeStocktake(
+  rows: BulkRow[],
+  ingredients: readonly Ingredient[],
+): StocktakeSummary {
+  const variances = new Map(
+    rows.map(({ entry, ingredient, qty }) => [
+      ingredient,
+      calculateVariance(entry, ingredient, qty ?? 0),
+    ]),
+  );
+  return {
+    varianceValue: sumCosts(
+      [...variances].map(([ingredient, variance]) =>
+        calculateCost(ingredient, variance, ingredient.unit),
+      ),
+    ),
+    stockValue: calculateStockValue(
+      ingredients,
+      ingredient => ingredient.stockQty + (variances.get(ingredient) ?? 0),
+    ),
+  };
+}
+
+/**
+ * Sets each item to its count, then reapplies what moved after the count was
+ * typed. An item that was counted again elsewhere keeps the newer count.
+ * Returns the ingredients skipped for that reason.
+ */
+export function saveStocktake(entries: BulkEntries): Action<Ingredient[]> {
+  return async context => {
+    const rows = await readBulkRows(context.reader, entries);
+    if (!rows.ok) {
+      return rows;
+    }
+    const changes = [deleteRow('drafts', 'stocktake')];
+    const recounted: Ingredient[] = [];
+    for (const { ingredient, entry, qty } of rows.value) {
+      const sequence = Math.min(entry.sequence, ingredient.lastSequence);
+      const laterAdjustments =
+        sequence < ingredient.lastSequence
+          ? await context.reader.list('stockAdjustments', {
+              where: {
+                ingredientId: ingredient.id,
+                sequence: { gt: sequence },
+              },
+            })
+          : [];
+      if (
+        laterAdjustments.some(row => isCount(row) && row.status === 'applied')
+      ) {
+        recounted.push(ingredient);
+      } else if (qty !== null) {
+        // A shortfall was measured against the wrong book stock, so it was really used too.
+        const laterDelta = sumBy(
+          laterAdjustments,
+          row => row.delta - row.shortfall,
+        );
+        const count = recordCount(
+          ingredient,
+          Math.max(qty + laterDelta, 0),
+          context,
+          sequence,
+        );
+        if (!count.ok) {
+          return count;
+        }
+        changes.push(...toLedgerChanges(count.value));
+      }
+    }
+    return commitChanges(changes, recounted);
+  };
+}

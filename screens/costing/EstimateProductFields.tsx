@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import FieldRow from '../../components/fields/FieldRow';
+import RecipeField from '../../components/fields/RecipeField';
+import FormSelectField from '../../components/form/FormSelectField';
+import FormTextField from '../../components/form/FormTextField';
+import { toOptions } from '../../components/options';
+import {
+  changeScaleBy,
+  type EstimateForm,
+  type ProductForm,
+} from '../../domain/costing/estimateForm';
+import type { Recipe } from '../../domain/recipes/records';
+
+const SCALE_BY_LABELS = { multiplier: 'Multiplier', quantity: 'Quantity' };
+
+interface EstimateProductFieldsProps {
+  index: number;
+  recipes: Recipe[];
+}
+
+export default function EstimateProductFields({
+  index,
+  recipes,
+}: EstimateProductFieldsProps): ReactElement {
+  const { control, getValues, setValue } = useFormContext<EstimateForm>();
+  const path = `products.${index}` as const;
+  const { field, fieldState } = useController({
+    control,
+    name: `${path}.recipeId`,
+  });
+  const scaleBy = useWatch({ control, name: `${path}.scaleBy` });
+  const recipe = recipes.find(({ id }) => id === field.value);
+
+  function convertAmount(newScaleBy: ProductForm['scaleBy']): void {
+    const { amount, storedAmount } = changeScaleBy(
+      getValues(path),
+      newScaleBy,
+      recipe?.yieldServings,
+    );
+    setValue(`${path}.scaleBy`, newScaleBy);
+    setValue(`${path}.storedAmount`, storedAmount);
+    setValue(`${path}.amount`, amount, { shouldValidate: true });
+  }
+
+  return (
+    <>
+      <RecipeField
+        recipes={recipes}
+        recipeId={field.value}
+        error={fieldState.error?.message}
+        isInitiallyOpen={index > 0 && !recipe}
+        onChange={({ id }) => field.onChange(id)}
+      />
+      <FieldRow>
+        <FormTextField
+          control={control}
+          name={`${path}.amount`}
+          label={SCALE_BY_LABELS[scaleBy]}
+          suffix={scaleBy === 'quantity' ? recipe?.yieldLabel : undefined}
+          isNumeric
+        />
+        <FormSelectField
+          control={control}
+          name={`${path}.scaleBy`}
+          label="Scale by"
+          options={toOptions(SCALE_BY_LABELS)}
+          onSelect={convertAmount}
+        />
+      </FieldRow>
+    </>
+  );
+}

@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from 'react';
+import { FormProvider, useFormState, useWatch } from 'react-hook-form';
+import ActionButton from '../../components/ActionButton';
+import FormTextField from '../../components/form/FormTextField';
+import Screen from '../../components/Screen';
+import ScrollContent from '../../components/ScrollContent';
+import type { EstimateInput } from '../../domain/costing/calculateEstimate';
+import {
+  parseEstimateForm,
+  type EstimateForm,
+} from '../../domain/costing/estimateForm';
+import type { SavedEstimate } from '../../domain/costing/queries';
+import type { Recipe } from '../../domain/recipes/records';
+import { succeed } from '../../domain/result';
+import { DISCARD_REQUEST, useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useConfirm } from '../../hooks/useServices';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import EstimateFiguresProvider from './EstimateFiguresProvider';
+import EstimateResults from './EstimateResults';
+import OverheadListEditor from './OverheadListEditor';
+import ProductListEditor from './ProductListEditor';
+import SavedEstimateCard from './SavedEstimateCard';
+import SavedEstimateList from './SavedEstimateList';
+import SaveEstimateSheet from './SaveEstimateSheet';
+
+interface EstimatorProps {
+  recipes: Recipe[];
+  saved: SavedEstimate | null;
+  defaultValues: EstimateForm;
+  /** Null starts a new estimate. */
+  onOpenEstimate: (estimateId: string | null) => void;
+}
+
+export default function Estimator({
+  recipes,
+  saved,
+  defaultValues,
+  onOpenEstimate,
+}: EstimatorProps): ReactElement {
+  const requestConfirmation = useConfirm();
+  const [inputToSave, setInputToSave] = useState<EstimateInput | null>(null);
+  const { methods, submitForm, rejectionCount } = useValidatedForm({
+    defaultValues,
+    parse: parseEstimateForm,
+    submit: async input => succeed(input),
+    onSuccess: setInputToSave,
+    isReusable: true,
+    isLive: true,
+  });
+  const { control } = methods;
+  const { isDirty } = useFormState({ control });
+  // Looking up the cost of one recipe is not work worth a confirmation.
+  const isJob = useWatch({
+    control,
+    compute: (form: EstimateForm) =>
+      form.products.length > 1 || form.overheads.length > 0,
+  });
+  const hasUnsavedInput = isDirty && (isJob || saved !== null);
+  useDiscardGuard(hasUnsavedInput);
+
+  async function openEstimate(estimateId: string | null): Promise<void> {
+    if (!hasUnsavedInput || (await requestConfirmation(DISCARD_REQUEST))) {
+      onOpenEstimate(estimateId);
+    }
+  }
+
+  return (
+    <Screen
+      title="Cost Estimator"
+      actions={
+        saved && (
+          <ActionButton
+            label="New"
+            variant="text"
+            onPress={() => openEstimate(null)}
+          />
+        )
+      }
+      footer={
+        <ActionButton
+          label={saved ? 'Update estimate' : 'Save estimate'}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormProvider {...methods}>
+        <EstimateFiguresProvider>
+          <ScrollContent rejectionCount={rejectionCount}>
+            {saved && <SavedEstimateCard saved={saved} />}
+            <ProductListEditor recipes={recipes} />
+            <OverheadListEditor />
+            <FormTextField
+              control={control}
+              name="marginPct"
+              label="Margin %"
+              isNumeric
+            />
+            <EstimateResults />
+            <SavedEstimateList
+              openEstimateId={saved?.estimate.id}
+              onOpen={openEstimate}
+            />
+          </ScrollContent>
+        </EstimateFiguresProvider>
+      </FormProvider>
+      {inputToSave && (
+        <SaveEstimateSheet
+          input={inputToSave}
+          estimate={saved?.estimate}
+          onSaved={onOpenEstimate}
+          onClose={() => setInputToSave(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import ActionButton from '../../components/ActionButton';
+import Badge from '../../components/Badge';
+import ButtonRow from '../../components/ButtonRow';
+import Card from '../../components/Card';
+import IconButton from '../../components/IconButton';
+import Separator from '../../components/Separator';
+import Typography from '../../components/Typography';
+import { formatAmount } from '../../domain/amounts';
+import type { Ingredient } from '../../domain/ingredients/records';
+import { isLowStock } from '../../domain/stock/levels';
+import type { Navigation } from '../../navigation/types';
+import AdjustStockSheet, { type AdjustDirection } from './AdjustStockSheet';
+
+interface StockCardProps {
+  ingredient: Ingredient;
+}
+
+export default function StockCard({
+  ingredient,
+}: StockCardProps): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const [direction, setDirection] = useState<AdjustDirection | null>(null);
+  const params = { ingredientId: ingredient.id };
+  return (
+    <Card className="px-4 pt-4">
+      <View className="flex-row items-center gap-2 pb-4">
+        <IconButton
+          label="Remove stock"
+          icon={Minus}
+          tone="brand"
+          onPress={() => setDirection('remove')}
+        />
+        <View className="flex-1 items-center">
+          <Typography variant="figure" className="max-w-full text-center">
+            {formatAmount(ingredient.stockQty, ingredient.unit)}
+          </Typography>
+          {isLowStock(ingredient) ? (
+            <Badge label="Low" tone="danger" />
+          ) : (
+            <Typography variant="caption">in stock</Typography>
+          )}
+        </View>
+        <IconButton
+          label="Add stock"
+          icon={Plus}
+          tone="brand"
+          onPress={() => setDirection('add')}
+        />
+      </View>
+      <Separator />
+      <ButtonRow>
+        <ActionButton
+          label="History"
+          variant="text"
+          onPress={() => navigation.navigate('StockHistory', params)}
+        />
+        <ActionButton
+          label="Price history"
+          variant="text"
+          onPress={() => navigation.navigate('PriceHistory', params)}
+        />
+      </ButtonRow>
+      {direction && (
+        <AdjustStockSheet
+          ingredient={ingredient}
+          direction={direction}
+          onClose={() => setDirection(null)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,20 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import {
+  parsePricing,
+  type IngredientForm,
+} from '../../domain/ingredients/ingredientForm';
+import type { Ingredient } from '../../domain/ingredients/records';
+import { useMoney } from '../../hooks/useMoney';
+
+/** Returns the unit price that follows from the form's pack, such as "$0.74 per kg", or null. */
+export function usePackUnitPrice(ingredient: Ingredient | null): string | null {
+  const { control } = useFormContext<IngredientForm>();
+  const { formatPrice } = useMoney();
+  const pricing = useWatch({
+    control,
+    compute: (form: IngredientForm) => parsePricing(form, ingredient),
+  });
+  return pricing.ok && pricing.value.packPrice !== null
+    ? formatPrice(pricing.value)
+    : null;
+}

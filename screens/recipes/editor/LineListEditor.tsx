@@ -1,0 +1,69 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useFieldArray, useFormContext } from 'react-hook-form';
+import ActionButton from '../../../components/ActionButton';
+import ButtonRow from '../../../components/ButtonRow';
+import Section from '../../../components/Section';
+import type { LineCatalog } from '../../../domain/recipes/queries';
+import {
+  EMPTY_LINE_FORM,
+  type RecipeForm,
+} from '../../../domain/recipes/recipeForm';
+import LineCard from './LineCard';
+import { createLineOptions } from './lineOptions';
+
+interface LineListEditorProps {
+  catalog: LineCatalog;
+  recipeId: string | undefined;
+}
+
+export default function LineListEditor({
+  catalog,
+  recipeId,
+}: LineListEditorProps): ReactElement {
+  const { control } = useFormContext<RecipeForm>();
+  const { fields, append, remove, swap } = useFieldArray({
+    control,
+    name: 'lines',
+  });
+  const lineOptions = useMemo(
+    () => createLineOptions(catalog, recipeId),
+    [catalog, recipeId],
+  );
+  const [initialIds] = useState(() => new Set(fields.map(({ id }) => id)));
+  return (
+    <Section title="Ingredients">
+      {fields.map(({ id, type, reviewNote }, index) => (
+        <LineCard
+          key={id}
+          index={index}
+          type={type}
+          reviewNote={reviewNote}
+          isLast={index === fields.length - 1}
+          isAdded={!initialIds.has(id)}
+          lineOptions={lineOptions}
+          onSwap={swap}
+          onRemove={remove}
+        />
+      ))}
+      <ButtonRow>
+        <ActionButton
+          label="Add line"
+          icon={Plus}
+          variant="secondary"
+          onPress={() => append(EMPTY_LINE_FORM, { shouldFocus: false })}
+        />
+        <ActionButton
+          label="Add heading"
+          variant="text"
+          onPress={() =>
+            append(
+              { ...EMPTY_LINE_FORM, type: 'heading' },
+              { shouldFocus: false },
+            )
+          }
+        />
+      </ButtonRow>
+    </Section>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import Screen from '../../../components/Screen';
+import {
+  readLineCatalog,
+  readRecipeDetail,
+} from '../../../domain/recipes/queries';
+import {
+  EMPTY_RECIPE_FORM,
+  toRecipeForm,
+} from '../../../domain/recipes/recipeForm';
+import { useInitialQuery } from '../../../hooks/useInitialQuery';
+import type { RouteProps } from '../../../navigation/types';
+import RecipeEditor from './RecipeEditor';
+
+export default function RecipeEditScreen({
+  route,
+}: RouteProps<'RecipeEdit'>): ReactElement {
+  const { recipeId, draft } = route.params ?? {};
+  const detail = useInitialQuery(readRecipeDetail, recipeId);
+  const catalog = useInitialQuery(readLineCatalog);
+  const title = recipeId ? 'Edit recipe' : 'New recipe';
+  if (!catalog || detail === undefined) {
+    return <Screen title={title} />;
+  }
+  const defaultValues = detail
+    ? toRecipeForm(detail.graph, detail.formula.recipe.id)
+    : (draft ?? EMPTY_RECIPE_FORM);
+  return (
+    <RecipeEditor
+      title={title}
+      recipe={detail?.formula.recipe}
+      catalog={catalog}
+      defaultValues={defaultValues}
+      isDraft={draft !== undefined}
+    />
+  );
+}

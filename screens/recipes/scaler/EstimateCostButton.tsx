@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import Calculator from 'lucide-react-native/icons/calculator';
+import type { ReactElement } from 'react';
+import ActionButton from '../../../components/ActionButton';
+import type { Navigation } from '../../../navigation/types';
+import { useScale } from './ScaleProvider';
+
+interface EstimateCostButtonProps {
+  recipeId: string;
+}
+
+export default function EstimateCostButton({
+  recipeId,
+}: EstimateCostButtonProps): ReactElement {
+  const navigation = useNavigation<Navigation>();
+  const { scale } = useScale();
+  return (
+    <ActionButton
+      label="Estimate Cost"
+      icon={Calculator}
+      variant="secondary"
+      disabled={!scale.ok}
+      onPress={() =>
+        scale.ok &&
+        navigation.navigate('CostEstimator', { recipeId, scale: scale.value })
+      }
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import Typography from '../../../components/Typography';
+import {
+  formatAmount,
+  formatWeighedAmount,
+  isDisplayLossy,
+} from '../../../domain/amounts';
+import type { Unit } from '../../../domain/units';
+import { useScale } from './ScaleProvider';
+
+export interface ScaledAmountProps {
+  baseQty: number;
+  unit: Unit;
+}
+
+export default function ScaledAmount({
+  baseQty,
+  unit,
+}: ScaledAmountProps): ReactElement {
+  const { scale } = useScale();
+  const qty = scale.ok ? baseQty * scale.value.factor : null;
+  return (
+    <>
+      <Typography variant="amount" className="max-w-full text-right">
+        {qty === null ? '–' : formatAmount(qty, unit)}
+      </Typography>
+      {qty !== null && isDisplayLossy(qty, unit) && (
+        <Typography variant="caption" className="max-w-full">
+          {formatWeighedAmount(qty, unit)}
+        </Typography>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import ValueRow from '../../../components/ValueRow';
+import { formatAmount, formatWeighedAmount } from '../../../domain/amounts';
+import type { Formula } from '../../../domain/recipes/graph';
+import { calculateLineTotals } from '../../../domain/recipes/totals';
+import ScaledAmount from './ScaledAmount';
+import { useScale } from './ScaleProvider';
+
+interface ScaledTotalsProps {
+  formula: Formula;
+}
+
+export default function ScaledTotals({
+  formula,
+}: ScaledTotalsProps): ReactElement | null {
+  const { scale } = useScale();
+  if (!scale.ok) {
+    return null;
+  }
+  const { factor, quantity } = scale.value;
+  const { outputQty, outputUnit } = formula.recipe;
+  const { grams, otherAmounts } = calculateLineTotals(formula.lines);
+  const otherText = otherAmounts
+    .map(({ qty, unit }) => formatAmount(qty * factor, unit))
+    .join(' and ');
+  const isPartial = otherAmounts.length > 0;
+  return (
+    <View className="border-t border-outline">
+      {grams > 0 ? (
+        <ValueRow
+          label="Total weight"
+          caption={
+            isPartial
+              ? `Partial: leaves out ${otherText}`
+              : `${formatWeighedAmount((grams * factor) / quantity, 'g')} per piece`
+          }
+          badge={<ScaledAmount baseQty={grams} unit="g" />}
+        />
+      ) : (
+        <ValueRow label="Total" value={otherText} />
+      )}
+      {outputQty !== null && outputUnit !== null && (
+        <ValueRow
+          label="Makes"
+          badge={<ScaledAmount baseQty={outputQty} unit={outputUnit} />}
+        />
+      )}
+    </View>
+  );
+}

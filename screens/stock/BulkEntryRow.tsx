@@ -1,0 +1,114 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Badge from '../../components/Badge';
+import FieldRow from '../../components/fields/FieldRow';
+import TextField from '../../components/fields/TextField';
+import SplitRow from '../../components/SplitRow';
+import Typography from '../../components/Typography';
+import { formatAmount, formatSignedAmount } from '../../domain/amounts';
+import { formatPack } from '../../domain/ingredients/packs';
+import type { Ingredient } from '../../domain/ingredients/records';
+import { formatInputNumber } from '../../domain/numbers/formatNumber';
+import {
+  calculateVariance,
+  parseBulkEntry,
+  type BulkEntry,
+  type BulkEntryKind,
+  type BulkEntryText,
+} from '../../domain/stock/bulkEntry';
+import { getDeliveryPriceUnit } from '../../domain/stock/delivery';
+import { joinDetails } from '../../domain/text';
+
+interface BulkEntryRowProps {
+  kind: BulkEntryKind;
+  ingredient: Ingredient;
+  entry: BulkEntry | undefined;
+  onChange: (ingredient: Ingredient, text: Partial<BulkEntryText>) => void;
+}
+
+function renderVariance(
+  entry: BulkEntry,
+  ingredient: Ingredient,
+  countedQty: number,
+): ReactElement {
+  const variance = calculateVariance(entry, ingredient, countedQty);
+  return variance === 0 ? (
+    <Badge label="Matches" tone="success" />
+  ) : (
+    <Badge
+      label={`Variance ${formatSignedAmount(variance, ingredient.unit)}`}
+      tone="warning"
+    />
+  );
+}
+
+function BulkEntryRow({
+  kind,
+  ingredient,
+  entry,
+  onChange,
+}: BulkEntryRowProps): ReactElement {
+  const { id, name, unit, stockQty, packPrice, unitPrice } = ingredient;
+  const pack = formatPack(ingredient);
+  const parsed = entry && parseBulkEntry(entry, ingredient);
+  const qty = parsed?.ok ? parsed.value.qty : null;
+  const isDelivery = kind === 'delivery';
+  const formatTotal = isDelivery ? formatSignedAmount : formatAmount;
+
+  function renderField(
+    field: keyof BulkEntryText,
+    label: string,
+    placeholder?: string,
+  ): ReactElement {
+    return (
+      <TextField
+        label={label}
+        placeholder={placeholder}
+        isNumeric
+        value={entry?.[field] ?? ''}
+        error={parsed?.ok === false ? parsed.fieldErrors[field] : undefined}
+        onChangeText={text => onChange(ingredient, { [field]: text })}
+      />
+    );
+  }
+
+  return (
+    <View role="group" aria-label={name} className="gap-2 py-3">
+      <View className="min-h-[52px] flex-row items-center">
+        <SplitRow
+          value={qty === null ? undefined : formatTotal(qty, unit)}
+          valueColor={isDelivery ? 'success' : undefined}
+          detail={
+            !isDelivery &&
+            entry &&
+            qty !== null &&
+            renderVariance(entry, ingredient, qty)
+          }
+        >
+          <Typography variant="heading">{name}</Typography>
+          <Typography variant="caption">
+            {joinDetails(`${formatAmount(stockQty, unit)} in stock`, pack)}
+          </Typography>
+        </SplitRow>
+      </View>
+      {/* The key stops a recycled row from carrying the focus over to another ingredient. */}
+      <FieldRow key={id}>
+        {pack || entry?.packs ? renderField('packs', 'Packs') : null}
+        {renderField(
+          'loose',
+          `${pack ? 'Loose' : 'Amount'} (${entry?.unit ?? unit})`,
+        )}
+        {isDelivery &&
+          renderField(
+            'price',
+            pack
+              ? 'Pack price'
+              : `Price per ${getDeliveryPriceUnit(ingredient)}`,
+            formatInputNumber(pack ? packPrice : unitPrice),
+          )}
+      </FieldRow>
+    </View>
+  );
+}
+
+export default memo(BulkEntryRow);

@@ -1,0 +1,95 @@
+import {
+  test as base,
+  expect,
+  type Locator,
+  type Page,
+} from '@playwright/test';
+
+type Name = string | RegExp;
+type Role = Parameters<Page['getByRole']>[0];
+
+/** Drives the app as a user does, and counts the taps. Focusing a field is a tap; typing is not. */
+export class AppDriver {
+  tapCount = 0;
+  readonly page: Page;
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  async openApp(url = '/') {
+    await this.page.goto(url);
+    await expect(this.page.getByText('Latest batches')).toBeVisible({
+      timeout: 90_000,
+    });
+  }
+
+  /** The last match is the one in the topmost sheet. */
+  getControl(role: Role, name: Name, scope: Page | Locator = this.page) {
+    return scope.getByRole(role, { name, exact: true }).last();
+  }
+
+  getText(text: Name) {
+    return this.page
+      .getByText(text, { exact: true })
+      .filter({ visible: true })
+      .first();
+  }
+
+  getRow(label: string) {
+    return this.page
+      .getByTestId(`row:${label}`)
+      .filter({ visible: true })
+      .first();
+  }
+
+  async tapControl(role: Role, name: Name, scope?: Locator) {
+    this.tapCount += 1;
+    await this.getControl(role, name, scope).click();
+  }
+
+  async tapButtons(...names: Name[]) {
+    for (const name of names) {
+      await this.tapControl('button', name);
+    }
+  }
+
+  async fillFields(values: Record<string, string>, scope?: Locator) {
+    for (const [name, text] of Object.entries(values)) {
+      await this.tapControl('textbox', name, scope);
+      await this.getControl('textbox', name, scope).fill(text);
+    }
+  }
+
+  async selectOption(label: string, option: Name, scope?: Locator) {
+    await this.tapControl('combobox', label, scope);
+    await this.tapButtons(option);
+  }
+
+  async addRecipeLine(option: Name, quantity: string) {
+    await this.tapButtons('Add line', option);
+    await this.fillFields({ Quantity: quantity });
+  }
+}
+
+/** Fails any test in which the page logs an error or requests another origin. */
+export const test = base.extend<{ app: AppDriver }>({
+  app: async ({ page, baseURL }, runTest) => {
+    const problems: string[] = [];
+    page.on('pageerror', error => problems.push(error.message));
+    page.on(
+      'console',
+      message => message.type() === 'error' && problems.push(message.text()),
+    );
+    page.on('request', request => {
+      const { origin, protocol } = new URL(request.url());
+      if (origin !== baseURL && protocol !== 'data:') {
+        problems.push(`Request to ${request.url()}`);
+      }
+    });
+    await runTest(new AppDriver(page));
+    expect(problems).toEqual([]);
+  },
+});
+
+export { expect };
