@@ -7,6 +7,7 @@ const ESM_PACKAGES = [
   '@exodus/bytes',
   'lucide-react-native',
   'nativewind',
+  'uuid',
 ];
 
 const sharedConfig = {

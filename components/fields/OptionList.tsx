@@ -8,6 +8,8 @@ import type { ChoiceProps } from '../options';
 import { createOptionListStyles } from './optionListStyles';
 import OptionRow from './OptionRow';
 
+const HIDDEN_TRIGGER_PROPS = { style: { display: 'none' } } as const;
+
 interface OptionListProps<T extends string> extends ChoiceProps<T> {
   onClose: () => void;
   /** Shows the list full screen under a search field. The caller filters `options`. */
@@ -52,6 +54,7 @@ export default function OptionList<T extends string>({
       listMode={search ? 'MODAL' : 'SCROLLVIEW'}
       dropDownDirection="BOTTOM"
       maxHeight={420}
+      props={HIDDEN_TRIGGER_PROPS}
       showArrowIcon={false}
       disableBorderRadius={false}
       searchable={search !== undefined}

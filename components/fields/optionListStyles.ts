@@ -21,7 +21,6 @@ export function createOptionListStyles(
       ? null
       : { paddingTop: insets.top, paddingBottom: insets.bottom };
   return {
-    style: { display: 'none' },
     // In the layout flow: Android cannot scroll or tap a list that overflows its parent.
     dropDownContainerStyle: {
       ...field,

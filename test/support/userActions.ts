@@ -41,7 +41,10 @@ export async function pressControl(
   scope = getActiveScope(),
 ) {
   const [control] = scope.getAllByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  // The handler's promise is not awaited: it may be waiting for a confirmation.
+  await act(async () => {
+    fireEvent.press(control);
+  });
   await flushUpdates();
 }
 
