@@ -14,6 +14,7 @@ export default {
     relative: true,
     files: [
       './App.tsx',
+      './components/**/*.ts',
       './{components,screens,services,dev}/**/*.tsx',
       './theme/*.ts',
     ],
