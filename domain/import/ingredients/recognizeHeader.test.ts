@@ -1,0 +1,52 @@
+import { FIELD_LABELS, IMPORT_FIELDS } from './fields';
+import { recognizeHeader } from './recognizeHeader';
+
+function recognizeFields(headers) {
+  return recognizeHeader(headers).map(match => match.field);
+}
+
+test('recognizes the headers of an exported inventory', () => {
+  expect(recognizeFields(Object.values(FIELD_LABELS))).toEqual(IMPORT_FIELDS);
+});
+
+test.each([
+  ['INGREDIENT', 'name', ''],
+  ['Désignation', 'name', ''],
+  ['UoM', 'unit', ''],
+  ['stockQty', 'stockQty', ''],
+  ['Qty on hand', 'stockQty', ''],
+  ['Stock (kg)', 'stockQty', 'kg'],
+  ['Stock (lb)', 'stockQty', 'lb'],
+  ['stock_kg', 'stockQty', 'kg'],
+  ['min_qty', 'minQty', ''],
+  ['Min. stock', 'minQty', ''],
+  ['Re-order level', 'minQty', ''],
+  ['Price (€)', 'unitPrice', ''],
+  ['Cost ex VAT', 'unitPrice', ''],
+  ['Price per unit', 'unitPrice', ''],
+  ['Cost/unit ($)', 'unitPrice', ''],
+  ['Price (per unit)', 'unitPrice', ''],
+  ['Price per kg (GBP)', 'unitPrice', 'kg'],
+  ['Price (€/kg)', 'unitPrice', 'kg'],
+  ['£/kg', 'unitPrice', 'kg'],
+  ['Price per 100g', 'unitPrice', '100g'],
+  ['priceUnit', 'priceUnit', ''],
+  ['Price per case', 'packPrice', ''],
+  ['Item #', null, ''],
+  ['Item code', null, ''],
+  ['Stock value', null, ''],
+  ['Total cost', null, ''],
+])('reads the header %j', (header, field, unitText) => {
+  expect(recognizeHeader([header])).toEqual([{ field, unitText }]);
+});
+
+test.each([
+  ['Pack size,Price', ['packQty', 'packPrice']],
+  ['Pack size,Price per kg', ['packQty', 'unitPrice']],
+  ['Pack size,Price,Price per kg', ['packQty', 'packPrice', 'unitPrice']],
+  ['Pack size,Price,Unit price', ['packQty', 'packPrice', 'unitPrice']],
+  ['Current price,New price', [null, 'unitPrice']],
+  ['Description,Ingredient', [null, 'name']],
+])('reads %j as a whole', (headers, fields) => {
+  expect(recognizeFields(headers.split(','))).toEqual(fields);
+});
