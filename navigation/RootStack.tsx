@@ -25,6 +25,9 @@ import SettingsScreen from '../screens/settings/SettingsScreen';
 import DeliveryScreen from '../screens/stock/DeliveryScreen';
 import StockHistoryScreen from '../screens/stock/StockHistoryScreen';
 import StocktakeScreen from '../screens/stock/StocktakeScreen';
+import ExportScreen from '../screens/transfer/ExportScreen';
+import ImportIngredientsScreen from '../screens/transfer/ImportIngredientsScreen';
+import PasteRecipeScreen from '../screens/transfer/PasteRecipeScreen';
 import type { Routes } from './types';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -65,6 +68,12 @@ export default function RootStack(): ReactElement {
         <Stack.Screen name="Checklist" component={ChecklistScreen} />
         <Stack.Screen name="ChecklistTasks" component={ChecklistTasksScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen
+          name="ImportIngredients"
+          component={ImportIngredientsScreen}
+        />
+        <Stack.Screen name="PasteRecipe" component={PasteRecipeScreen} />
+        <Stack.Screen name="Export" component={ExportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

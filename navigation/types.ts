@@ -33,6 +33,9 @@ export type Routes = {
   Checklist: undefined;
   ChecklistTasks: undefined;
   Settings: undefined;
+  ImportIngredients: undefined;
+  PasteRecipe: undefined;
+  Export: undefined;
 };
 
 export type RouteProps<Name extends keyof Routes> = NativeStackScreenProps<

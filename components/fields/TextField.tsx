@@ -14,6 +14,8 @@ const NUMERIC_PROPS: TextInputProps = {
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   isNumeric?: boolean;
+  /** Doubles the height of a multiline field. */
+  isTall?: boolean;
   /** The unit or currency, shown at the end of the field. */
   suffix?: string;
   ref?: Ref<TextInput>;
@@ -25,6 +27,7 @@ export default function TextField({
   error,
   className,
   isNumeric = false,
+  isTall = false,
   suffix,
   multiline,
   ...inputProps
@@ -47,7 +50,7 @@ export default function TextField({
             'min-h-[50px] min-w-0 flex-1 rounded-field px-3.5 py-3 font-body text-strong',
             suffix && 'pr-1',
             isNumeric ? 'text-[18px]' : 'text-[16px]',
-            multiline && 'h-32',
+            multiline && (isTall ? 'h-64' : 'h-32'),
           )}
           {...(isNumeric ? NUMERIC_PROPS : null)}
           {...inputProps}

@@ -13,12 +13,14 @@ interface FormScreenProps<Form extends FieldValues> extends Omit<
   form: ValidatedForm<Form>;
   /** Set when the initial values are themselves unsaved, as for a pasted recipe. */
   isInitiallyUnsaved?: boolean;
+  submitLabel?: string;
 }
 
 /** A scrolling form with Save in its footer. Leaving with unsaved input asks first. */
 export default function FormScreen<Form extends FieldValues>({
   form,
   isInitiallyUnsaved = false,
+  submitLabel = 'Save',
   children,
   ...screenProps
 }: FormScreenProps<Form>): ReactElement {
@@ -27,7 +29,7 @@ export default function FormScreen<Form extends FieldValues>({
   return (
     <Screen
       {...screenProps}
-      footer={<ActionButton label="Save" onPress={form.submitForm} />}
+      footer={<ActionButton label={submitLabel} onPress={form.submitForm} />}
     >
       <FormProvider {...form.methods}>
         <ScrollContent rejectionCount={form.rejectionCount}>

@@ -47,7 +47,16 @@ export default function InventoryListScreen({
     );
   }
   return (
-    <Screen title="Inventory">
+    <Screen
+      title="Inventory"
+      actions={
+        <ActionButton
+          label="Import"
+          variant="text"
+          onPress={() => navigation.navigate('ImportIngredients')}
+        />
+      }
+    >
       <View className="gap-2 px-5 pb-1">
         <SearchField
           label="Search ingredients"

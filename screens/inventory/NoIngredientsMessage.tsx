@@ -19,6 +19,11 @@ export default function NoIngredientsMessage(): ReactElement {
           label="Add ingredient"
           onPress={() => navigation.navigate('IngredientEdit')}
         />
+        <ActionButton
+          label="Import"
+          variant="secondary"
+          onPress={() => navigation.navigate('ImportIngredients')}
+        />
       </EmptyMessage>
     </ScrollContent>
   );

@@ -21,6 +21,11 @@ export default function NoRecipesMessage({
           label="New recipe"
           onPress={() => navigation.navigate('RecipeEdit')}
         />
+        <ActionButton
+          label="Paste a recipe"
+          variant="secondary"
+          onPress={() => navigation.navigate('PasteRecipe')}
+        />
       </EmptyMessage>
     </ScrollContent>
   );

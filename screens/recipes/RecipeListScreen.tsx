@@ -1,5 +1,6 @@
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
+import ActionButton from '../../components/ActionButton';
 import SearchField from '../../components/fields/SearchField';
 import FloatingActionButton from '../../components/FloatingActionButton';
 import ListRow from '../../components/ListRow';
@@ -50,7 +51,16 @@ export default function RecipeListScreen({
     );
   }
   return (
-    <Screen title="Recipes">
+    <Screen
+      title="Recipes"
+      actions={
+        <ActionButton
+          label="Paste a recipe"
+          variant="text"
+          onPress={() => navigation.navigate('PasteRecipe')}
+        />
+      }
+    >
       <View className="px-5 pb-1">
         <SearchField
           label="Search recipes"

@@ -18,6 +18,7 @@ import { useReplaceAll } from '../../hooks/useReplaceAll';
 import { useSettings, useToast } from '../../hooks/useServices';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import type { RouteProps } from '../../navigation/types';
+import SpreadsheetSection from '../transfer/SpreadsheetSection';
 import BackupSection from './BackupSection';
 
 export default function SettingsScreen({
@@ -61,6 +62,7 @@ export default function SettingsScreen({
         />
       </FieldRow>
       <BackupSection onRestored={() => closeScreen('Backup restored')} />
+      <SpreadsheetSection />
       <DeleteButton
         label="Delete all data"
         onPress={() => setIsDeleting(true)}
