@@ -24,26 +24,29 @@ const VARIANTS = {
     color: 'strong',
   },
   figure: {
-    className: 'font-body-bold text-[26px] leading-[34px]',
+    className: 'font-body-bold text-[26px] leading-[34px] tracking-[0.2px]',
     color: 'strong',
     isTabular: true,
   },
   amount: {
-    className: 'font-body-bold text-[18px] leading-[24px]',
+    className: 'font-body-bold text-[18px] leading-[24px] tracking-[0.2px]',
     color: 'strong',
     isTabular: true,
   },
   emphasis: {
-    className: 'font-body-semibold text-[16px] leading-[22px]',
+    className: 'font-body-semibold text-[16px] leading-[22px] tracking-[0.2px]',
     color: 'strong',
   },
-  body: { className: 'font-body text-[16px] leading-[23px]', color: 'plain' },
+  body: {
+    className: 'font-body text-[16px] leading-[23px] tracking-[0.2px]',
+    color: 'plain',
+  },
   label: {
-    className: 'font-body-semibold text-[14px] leading-[20px]',
+    className: 'font-body-semibold text-[14px] leading-[20px] tracking-[0.2px]',
     color: 'plain',
   },
   caption: {
-    className: 'font-body text-[14px] leading-[20px]',
+    className: 'font-body text-[14px] leading-[20px] tracking-[0.2px]',
     color: 'muted',
   },
   small: {

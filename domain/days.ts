@@ -49,7 +49,8 @@ const DAY_PATTERNS = {
   weekday: 'EEE d MMM',
   weekdayName: 'EEEE',
   short: 'd MMM',
-  column: 'EEE\nd',
+  shortWeekdayName: 'EEE',
+  dayOfMonth: 'd',
   month: 'MMMM yyyy',
 };
 

@@ -16,15 +16,18 @@ export function formatMoney(value: number, symbol: string): string {
   return addCurrencySymbol(formatFixed(value, 2), symbol);
 }
 
-/** Shows at least 2 decimals, and more where the price needs them: "$0.0014 per g". */
+/** Shows at least 2 decimals, and more where the price needs them: "0.0014". */
+export function formatPriceNumber(price: number): string {
+  const precise = formatSignificant(price);
+  return /\.\d{2,}/.test(precise) ? precise : formatFixed(price, 2);
+}
+
 export function formatUnitPrice(
   price: number,
   unit: Unit,
   symbol: string,
 ): string {
-  const precise = formatSignificant(price);
-  const text = /\.\d{2,}/.test(precise) ? precise : formatFixed(price, 2);
-  return `${addCurrencySymbol(text, symbol)} per ${unit}`;
+  return `${addCurrencySymbol(formatPriceNumber(price), symbol)} per ${unit}`;
 }
 
 /**

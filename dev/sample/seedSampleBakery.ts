@@ -75,7 +75,9 @@ export async function seedSampleBakery(
       ({ interval }) => (dayIndex + 1) % interval === 0,
     )) {
       const { id: recipeId, yieldLabel } = getRequired(recipes, name);
-      const quantity = bake.quantity * (isWeekend(getDate(dayIndex)) ? 1.5 : 1);
+      const quantity =
+        bake.quantity *
+        (bake.interval === 1 && isWeekend(getDate(dayIndex)) ? 1.5 : 1);
       await runAction(savePlanItem(day, recipeId, quantity));
       if (dayIndex < HISTORY_DAY_COUNT && advanceClock(dayIndex, hour)) {
         const notes =

@@ -110,15 +110,14 @@ export interface EarlierPlan {
   products: PlannedProduct[];
 }
 
-const EARLIER_PLAN_COUNT = 7;
-
 /** Returns the latest planned days before `day`. */
 export async function readEarlierPlans(
   reader: Reader,
   day: Day,
+  limit: number,
 ): Promise<EarlierPlan[]> {
   const plans: EarlierPlan[] = [];
-  while (plans.length < EARLIER_PLAN_COUNT) {
+  while (plans.length < limit) {
     const [item] = await reader.list('planItems', {
       where: { day: { lt: plans.at(-1)?.day ?? day } },
       orderBy: ['day'],

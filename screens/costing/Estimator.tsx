@@ -18,6 +18,7 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import EstimateFiguresProvider from './EstimateFiguresProvider';
 import EstimateResults from './EstimateResults';
 import OverheadListEditor from './OverheadListEditor';
+import PriceSummary from './PriceSummary';
 import ProductListEditor from './ProductListEditor';
 import SavedEstimateCard from './SavedEstimateCard';
 import SavedEstimateList from './SavedEstimateList';
@@ -65,26 +66,29 @@ export default function Estimator({
   }
 
   return (
-    <Screen
-      title="Cost Estimator"
-      actions={
-        saved && (
-          <ActionButton
-            label="New"
-            variant="text"
-            onPress={() => openEstimate(null)}
-          />
-        )
-      }
-      footer={
-        <ActionButton
-          label={saved ? 'Update estimate' : 'Save estimate'}
-          onPress={submitForm}
-        />
-      }
-    >
-      <FormProvider {...methods}>
-        <EstimateFiguresProvider>
+    <FormProvider {...methods}>
+      <EstimateFiguresProvider>
+        <Screen
+          title="Cost Estimator"
+          actions={
+            saved && (
+              <ActionButton
+                label="New"
+                variant="text"
+                onPress={() => openEstimate(null)}
+              />
+            )
+          }
+          footer={
+            <>
+              <PriceSummary />
+              <ActionButton
+                label={saved ? 'Update estimate' : 'Save estimate'}
+                onPress={submitForm}
+              />
+            </>
+          }
+        >
           <ScrollContent rejectionCount={rejectionCount}>
             {saved && <SavedEstimateCard saved={saved} />}
             <ProductListEditor recipes={recipes} />
@@ -101,16 +105,17 @@ export default function Estimator({
               onOpen={openEstimate}
             />
           </ScrollContent>
-        </EstimateFiguresProvider>
-      </FormProvider>
-      {inputToSave && (
-        <SaveEstimateSheet
-          input={inputToSave}
-          estimate={saved?.estimate}
-          onSaved={onOpenEstimate}
-          onClose={() => setInputToSave(null)}
-        />
-      )}
-    </Screen>
+
+          {inputToSave && (
+            <SaveEstimateSheet
+              input={inputToSave}
+              estimate={saved?.estimate}
+              onSaved={onOpenEstimate}
+              onClose={() => setInputToSave(null)}
+            />
+          )}
+        </Screen>
+      </EstimateFiguresProvider>
+    </FormProvider>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import ChipGroup from '../../components/ChipGroup';
 import FieldRow from '../../components/fields/FieldRow';
@@ -10,8 +10,6 @@ import Sheet from '../../components/Sheet';
 import SheetActions from '../../components/SheetActions';
 import { formatAmount } from '../../domain/amounts';
 import type { Ingredient } from '../../domain/ingredients/records';
-import type { Result } from '../../domain/result';
-import type { AdjustmentRequest } from '../../domain/stock/actions';
 import {
   exceedsStock,
   parseAdjustmentForm,
@@ -54,7 +52,7 @@ export default function AdjustStockSheet({
   const { methods, submitForm } = useValidatedForm({
     defaultValues,
     parse: values => parseAdjustmentForm(values, ingredient.id, sign),
-    submit: submitRequest,
+    submit: adjustStock,
     onSuccess: onClose,
   });
   const { control } = methods;
@@ -62,18 +60,12 @@ export default function AdjustStockSheet({
     control,
     name: ['amount', 'unit', 'reason'],
   });
-  const [warnedInput, setWarnedInput] = useState<string>();
-  const isWarningShown = warnedInput === amount + unit;
-
-  async function submitRequest(
-    request: AdjustmentRequest,
-  ): Promise<Result<Ingredient> | null> {
-    if (exceedsStock(request, ingredient) && !isWarningShown) {
-      setWarnedInput(amount + unit);
-      return null;
-    }
-    return adjustStock(request);
-  }
+  const request = parseAdjustmentForm(
+    { amount, unit, reason },
+    ingredient.id,
+    sign,
+  );
+  const isWarningShown = request.ok && exceedsStock(request.value, ingredient);
 
   const stockText = formatAmount(ingredient.stockQty, ingredient.unit);
   return (
@@ -90,7 +82,7 @@ export default function AdjustStockSheet({
           hint={`${stockText} in stock`}
           isNumeric
           autoFocus
-          onSubmitEditing={submitForm}
+          onSubmitEditing={isWarningShown ? undefined : submitForm}
         />
         <FormSelectField
           control={control}

@@ -1,15 +1,16 @@
-import type { ReactElement } from 'react';
-import DayField from '../../components/fields/DayField';
+import { useState, type ReactElement } from 'react';
+import ActionButton from '../../components/ActionButton';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Sheet from '../../components/Sheet';
 import Typography from '../../components/Typography';
-import ActionButton from '../../components/ActionButton';
-import { formatRelativeDay, shiftDay, type Day } from '../../domain/days';
+import { formatRelativeDay, type Day } from '../../domain/days';
 import { repeatPlan } from '../../domain/plan/actions';
 import { readEarlierPlans } from '../../domain/plan/queries';
 import { useAction } from '../../hooks/useAction';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+
+const PAGE_SIZE = 7;
 
 interface RepeatPlanSheetProps {
   day: Day;
@@ -22,7 +23,8 @@ export default function RepeatPlanSheet({
   today,
   onClose,
 }: RepeatPlanSheetProps): ReactElement | null {
-  const plans = useLiveQuery(readEarlierPlans, day);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const plans = useLiveQuery(readEarlierPlans, day, limit + 1);
   const runRepeat = useAction(repeatPlan);
 
   async function repeatDay(sourceDay: Day): Promise<void> {
@@ -41,7 +43,7 @@ export default function RepeatPlanSheet({
       ) : (
         <>
           <RowGroup>
-            {plans.map(plan => (
+            {plans.slice(0, limit).map(plan => (
               <ListRow
                 key={plan.day}
                 title={formatRelativeDay(plan.day, today)}
@@ -52,13 +54,13 @@ export default function RepeatPlanSheet({
               />
             ))}
           </RowGroup>
-          <DayField
-            label="Another day"
-            placeholder="Choose a date"
-            value={undefined}
-            maximumDay={shiftDay(day, -1)}
-            onChange={repeatDay}
-          />
+          {plans.length > limit && (
+            <ActionButton
+              label="Show older"
+              variant="secondary"
+              onPress={() => setLimit(limit * 2)}
+            />
+          )}
         </>
       )}
       <ActionButton label="Cancel" variant="text" onPress={onClose} />

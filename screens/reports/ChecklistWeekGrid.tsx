@@ -74,7 +74,7 @@ export default function ChecklistWeekGrid({
         title={formatRange(week)}
         caption={joinDetails(formatProgress(items), '× means not done')}
       >
-        <Card className="gap-3 p-3">
+        <Card className="gap-3 px-2 py-3">
           <View aria-hidden className="flex-row gap-0.5">
             {days.map(day => (
               <Typography
@@ -83,7 +83,7 @@ export default function ChecklistWeekGrid({
                 maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}
                 className="flex-1 text-center"
               >
-                {formatDay(day, 'column')}
+                {`${formatDay(day, 'shortWeekdayName')}\n${formatDay(day, 'dayOfMonth')}`}
               </Typography>
             ))}
           </View>

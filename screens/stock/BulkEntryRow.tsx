@@ -8,7 +8,7 @@ import Typography from '../../components/Typography';
 import { formatAmount, formatSignedAmount } from '../../domain/amounts';
 import { formatPack } from '../../domain/ingredients/packs';
 import type { Ingredient } from '../../domain/ingredients/records';
-import { formatInputNumber } from '../../domain/numbers/formatNumber';
+import { formatPriceNumber } from '../../domain/money';
 import {
   calculateVariance,
   parseBulkEntry,
@@ -52,6 +52,7 @@ function BulkEntryRow({
   const pack = formatPack(ingredient);
   const parsed = entry && parseBulkEntry(entry, ingredient);
   const qty = parsed?.ok ? parsed.value.qty : null;
+  const currentPrice = pack ? packPrice : unitPrice;
   const isDelivery = kind === 'delivery';
   const formatTotal = isDelivery ? formatSignedAmount : formatAmount;
 
@@ -104,7 +105,7 @@ function BulkEntryRow({
             pack
               ? 'Pack price'
               : `Price per ${getDeliveryPriceUnit(ingredient)}`,
-            formatInputNumber(pack ? packPrice : unitPrice),
+            currentPrice === null ? undefined : formatPriceNumber(currentPrice),
           )}
       </FieldRow>
     </View>

@@ -54,6 +54,12 @@ export class AppDriver {
     }
   }
 
+  /** Taps Save and waits for the form to close. */
+  async tapSave() {
+    await this.tapButtons('Save');
+    await expect(this.getControl('button', 'Save')).toBeHidden();
+  }
+
   async fillFields(values: Record<string, string>, scope?: Locator) {
     for (const [name, text] of Object.entries(values)) {
       await this.tapControl('textbox', name, scope);

@@ -1,0 +1,14 @@
+import { seedSampleBakery } from '../../dev/sample/seedSampleBakery';
+import { createDraft } from '../../domain/drafts/drafts';
+import { createBakery } from './createBakery';
+import { openSqliteStore } from './sqlite';
+
+/** The sample bakery on real SQLite, with at least one row in every table. */
+export async function createSampleBakery(dbName?: string) {
+  const bakery = await createBakery(await openSqliteStore(dbName));
+  const now = bakery.getCurrentTime();
+  await seedSampleBakery(bakery.repository, bakery.setTime, now);
+  bakery.setTime(now);
+  await bakery.repository.save('drafts', createDraft('stocktake', {}));
+  return bakery;
+}
