@@ -17,7 +17,8 @@ export default defineConfig({
     launchOptions: { executablePath: findChromium() },
   },
   webServer: {
-    command: `npm run dev -- --port ${port} --strictPort`,
+    // Vite allows one server per mode, so this can run beside `npm run dev`.
+    command: `npm run dev -- --mode test --port ${port} --strictPort`,
     url: baseURL,
   },
 });

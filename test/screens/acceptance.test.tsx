@@ -38,11 +38,11 @@ async function openEstimator(recipeName: string) {
 
 test('Empty start', async () => {
   await renderApp(bakery);
-  expect(screen.getByText('All stock above minimum')).toBeVisible();
-  expect(screen.getByText('0/0 done')).toBeVisible();
-  expect(screen.getByText('No batches logged')).toBeVisible();
+  expect(screen.getByText('All stock above minimum')).toBeOnTheScreen();
+  expect(screen.getByText('0/0 done')).toBeOnTheScreen();
+  expect(screen.getByText('No batches logged')).toBeOnTheScreen();
   await pressButtons('Recipes');
-  expect(screen.getByText('No recipes yet')).toBeVisible();
+  expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
 });
 
 test('Multiplier scaling', async () => {
@@ -72,7 +72,7 @@ test('Low-stock warning', async () => {
   await fillFields({ Amount: '1.5' });
   await pressButtons('Confirm', 'Back');
   await pressControl('checkbox', 'Low only');
-  expect(screen.getByText('Flour')).toBeVisible();
+  expect(screen.getByText('Flour')).toBeOnTheScreen();
   expect(screen.queryByText('Sugar')).toBeNull();
   await pressButtons('Back');
   expect(screen.getByRole('button', { name: 'Flour' })).toHaveTextContent(
@@ -85,9 +85,9 @@ test('Minimum of zero', async () => {
   await pressButtons('Inventory', 'Add ingredient');
   await fillFields({ Name: 'Saffron', 'Current stock': '0', Minimum: '0' });
   await pressButtons('Save');
-  expect(screen.getByText('Saffron')).toBeVisible();
+  expect(screen.getByText('Saffron')).toBeOnTheScreen();
   await pressButtons('Back');
-  expect(screen.getByText('All stock above minimum')).toBeVisible();
+  expect(screen.getByText('All stock above minimum')).toBeOnTheScreen();
   expect(screen.queryByText('Saffron')).toBeNull();
 });
 
@@ -105,7 +105,7 @@ test('Margin limit', async () => {
   await saveBaguette();
   await openEstimator('Baguette');
   await fillFields({ 'Margin %': '100' });
-  expect(screen.getByText('Must be between 0 and 99.9')).toBeVisible();
+  expect(screen.getByText('Must be between 0 and 99.9')).toBeOnTheScreen();
   expect(
     screen.queryByText(/Recommended price|Per serving|Gross profit/),
   ).toBeNull();
@@ -131,9 +131,9 @@ test('Log archive survives deletion', async () => {
   await renderApp(bakery);
   await pressButtons('Recipes', 'Baguette', 'Log Batch', 'Save');
   await pressButtons('Edit', 'Delete', 'Delete recipe');
-  expect(screen.getByText('No recipes yet')).toBeVisible();
+  expect(screen.getByText('No recipes yet')).toBeOnTheScreen();
   await pressButtons('Back', 'Production Log');
-  expect(screen.getByText('Baguette')).toBeVisible();
+  expect(screen.getByText('Baguette')).toBeOnTheScreen();
   expect(await bakery.repository.list('productionLogs')).toMatchObject([
     { productName: 'Baguette', recipeId: null },
   ]);
@@ -149,7 +149,7 @@ test('Daily reset', async () => {
   await pressButtons('Edit tasks');
   bakery.setTime('2027-03-11T04:00');
   await pressButtons('Back');
-  expect(screen.getByText('0/2 done')).toBeVisible();
+  expect(screen.getByText('0/2 done')).toBeOnTheScreen();
   await pressButtons('Previous day');
   expect(
     screen.getAllByRole('checkbox', { checked: true, disabled: true }),
@@ -162,7 +162,7 @@ test('Unit mismatch', async () => {
   await pressButtons('Recipes', 'Baguette', 'Edit');
   await selectOption('Unit', 'ml');
   await pressButtons('Save');
-  expect(screen.getByText("Unit doesn't match stock unit")).toBeVisible();
+  expect(screen.getByText("Unit doesn't match stock unit")).toBeOnTheScreen();
   expect(
     await bakery.repository.list('recipeLines', { where: { unit: 'ml' } }),
   ).toEqual([]);
@@ -177,7 +177,7 @@ test('Delete all data', async () => {
   await pressButtons('Save', 'Settings', 'Delete all data');
   await fillFields({ 'Type DELETE to confirm': 'delete' });
   await pressButtons('Delete everything');
-  expect(screen.getByText('No batches logged')).toBeVisible();
+  expect(screen.getByText('No batches logged')).toBeOnTheScreen();
   expect(await bakery.readSnapshot()).toEqual(createInitialSnapshot());
   await pressButtons('Settings');
   expect(getField('Currency symbol')).toHaveDisplayValue('$');

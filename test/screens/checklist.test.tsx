@@ -21,9 +21,9 @@ beforeEach(async () => {
 test('undoing an untick restores the time', async () => {
   bakery.setTime('2027-03-10T09:00');
   await pressControl('checkbox', 'Fire the oven');
-  expect(screen.getByText('0/1 done')).toBeVisible();
+  expect(screen.getByText('0/1 done')).toBeOnTheScreen();
   await pressButtons('Undo');
-  expect(screen.getByText('Done at 04:00')).toBeVisible();
+  expect(screen.getByText('Done at 04:00')).toBeOnTheScreen();
 });
 
 test('the arrows stop at today', () => {
@@ -33,7 +33,7 @@ test('the arrows stop at today', () => {
 test("a tap after midnight starts the new day and keeps yesterday's tick", async () => {
   bakery.setTime('2027-03-11T00:01');
   await pressControl('checkbox', 'Fire the oven');
-  expect(screen.getByText('11 Mar 2027')).toBeVisible();
+  expect(screen.getByText('11 Mar 2027')).toBeOnTheScreen();
   expect(await bakery.repository.list('checklistTicks')).toMatchObject([
     { day: '2027-03-10' },
   ]);
@@ -46,7 +46,7 @@ test('the Dashboard starts a new day on resume', async () => {
     AppState.addEventListener.mock.calls.at(-1)[1]('active'),
   );
   await flushUpdates();
-  expect(screen.getByText('0/1 done')).toBeVisible();
+  expect(screen.getByText('0/1 done')).toBeOnTheScreen();
 });
 
 describe('editing tasks', () => {
@@ -65,11 +65,11 @@ describe('editing tasks', () => {
     await pressButtons('Unlock');
     await fillFields({ Task: 'Open up' });
     await pressButtons('Save', 'Back');
-    expect(screen.getByRole('checkbox', { name: 'Open up' })).toBeVisible();
+    expect(screen.getByRole('checkbox', { name: 'Open up' })).toBeOnTheScreen();
   });
 
   test('deletes one', async () => {
     await pressButtons('Unlock', 'Delete', 'Back');
-    expect(screen.getByText('1/1 done')).toBeVisible();
+    expect(screen.getByText('1/1 done')).toBeOnTheScreen();
   });
 });

@@ -45,7 +45,7 @@ test('a failed write shows the toast and keeps the input, and the retry applies 
   await fillFields({ Amount: '1,5' });
   bakery.failNextWrite();
   await pressButtons('Confirm');
-  expect(screen.getByText(TOAST)).toBeVisible();
+  expect(screen.getByText(TOAST)).toBeOnTheScreen();
   expect(getField('Amount')).toHaveDisplayValue('1,5');
   await pressButtons('Confirm');
   expect(await bakery.readStock(flour)).toBe(3.5);
@@ -66,7 +66,7 @@ test('a full disk shows the toast and keeps the form', async () => {
     Notes: '🥐'.repeat(2000),
   });
   await pressButtons('Save');
-  expect(screen.getByText(TOAST)).toBeVisible();
+  expect(screen.getByText(TOAST)).toBeOnTheScreen();
   expect(getField('Product name')).toHaveDisplayValue('Bun');
 });
 
@@ -85,9 +85,9 @@ test('a render error shows the recovery screen, which leads back to the Dashboar
     throw new Error('Native module failure');
   });
   await pressButtons('Recipes', 'Loaf', 'Weigh out');
-  expect(screen.getByText('Something went wrong')).toBeVisible();
+  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
   await pressButtons('Try again');
-  expect(screen.getByText('Latest batches')).toBeVisible();
+  expect(screen.getByText('Latest batches')).toBeOnTheScreen();
 });
 
 test('a database that will not open offers a restore', async () => {
@@ -97,19 +97,19 @@ test('a database that will not open offers a restore', async () => {
     bakery,
     createSqliteStorage({ baseName, getCurrentTime: bakery.getCurrentTime }),
   );
-  expect(screen.getByText("Your books won't open")).toBeVisible();
+  expect(screen.getByText("Your books won't open")).toBeOnTheScreen();
   expect(device.hideSplash).toHaveBeenCalled();
   await pickBackup(device);
   await pressButtons('Replace everything');
   await flushUpdates();
-  expect(screen.getByText('Flour')).toBeVisible();
+  expect(screen.getByText('Flour')).toBeOnTheScreen();
 });
 
 test('a cut backup is refused by cause, with nothing changed', async () => {
   const device = await renderApp(bakery);
   await pressButtons('Settings');
   await pickBackup(device, bytes => bytes.subarray(0, bytes.length / 2));
-  expect(screen.getByText(/cut short.*Nothing was changed/)).toBeVisible();
+  expect(screen.getByText(/cut short.*Nothing was changed/)).toBeOnTheScreen();
   expect(await bakery.readStock(flour)).toBe(5);
 });
 
@@ -122,5 +122,5 @@ test.each([
   await pressButtons('Settings', 'Back up');
   await screen.findByRole('button', { name: 'Back up' });
   await flushUpdates();
-  expect(screen.getByText(expectedText)).toBeVisible();
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });

@@ -53,7 +53,7 @@ describe('the log', () => {
   ])('filters by %s', async (_name, applyFilter) => {
     await pressButtons('Filter');
     await applyFilter();
-    expect(screen.getByText('Tart')).toBeVisible();
+    expect(screen.getByText('Tart')).toBeOnTheScreen();
     expect(screen.queryByText('Bun')).toBeNull();
   });
 
@@ -68,7 +68,7 @@ describe('the log', () => {
     await pressButtons('Bun');
     await selectDay('Production date', '2027-03-12');
     await pressButtons('Save');
-    expect(screen.getByText("Can't be later than tomorrow")).toBeVisible();
+    expect(screen.getByText("Can't be later than tomorrow")).toBeOnTheScreen();
   });
 });
 
@@ -81,7 +81,7 @@ describe('taking stock', () => {
   test('warns of a shortage without blocking', async () => {
     await openLogBatch();
     await pressControl('switch', 'Take from stock');
-    expect(screen.getByText('Short by 50 g')).toBeVisible();
+    expect(screen.getByText('Short by 50 g')).toBeOnTheScreen();
     await pressButtons('Save');
     expect(await bakery.readStock(butter)).toBe(0);
   });

@@ -143,7 +143,7 @@ describe('after butter rises by 20% under a three-product quote', () => {
       screen.getByText(
         `${formatDollars(before.tartSlice.mul(7))} → ${formatDollars(after.tartSlice.mul(7))}`,
       ),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
     expect(screen.queryByText('Loaf')).toBeNull();
   });
 

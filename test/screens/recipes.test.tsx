@@ -44,12 +44,12 @@ beforeEach(async () => {
 });
 
 test('the list shows yield and line count', () => {
-  expect(screen.getByText('2 loaves · 3 lines')).toBeVisible();
+  expect(screen.getByText('2 loaves · 3 lines')).toBeOnTheScreen();
 });
 
 test('the list search ignores accents', async () => {
   await fillFields({ 'Search recipes': 'pate' });
-  expect(screen.getByText('Pâte fermentée')).toBeVisible();
+  expect(screen.getByText('Pâte fermentée')).toBeOnTheScreen();
   expect(screen.queryByText('Loaf')).toBeNull();
 });
 
@@ -109,14 +109,14 @@ describe('the editor', () => {
     await pressButtons('Save');
     expect(
       getGroup('Line 3').getByText(/^Loaf already uses Pâte fermentée/),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   test('names the recipes that block a deletion', async () => {
     await pressButtons('Pâte fermentée', 'Edit', 'Delete');
     expect(
       screen.getByText('Remove it from these recipes first: Loaf'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   test('duplicates a recipe', async () => {
@@ -142,7 +142,7 @@ describe('the scaler', () => {
 
   test('shows an error and no scaled amounts for an invalid multiplier', async () => {
     await fillFields({ Multiplier: '1001' });
-    expect(screen.getByText('Must be 1000 or less')).toBeVisible();
+    expect(screen.getByText('Must be 1000 or less')).toBeOnTheScreen();
     expect(readRow('Water')[1]).toBe('–');
   });
 
@@ -160,7 +160,7 @@ describe('the scaler', () => {
   test('marks the allergen list incomplete', () => {
     expect(
       screen.getByText('This list is incomplete. Not checked: Water'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   test.each([

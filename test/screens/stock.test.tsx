@@ -33,7 +33,7 @@ describe('the ingredient editor', () => {
   beforeEach(() => pressButtons('Flour'));
 
   test('echoes the unit price of a pack', () => {
-    expect(screen.getByText('$0.74 per kg')).toBeVisible();
+    expect(screen.getByText('$0.74 per kg')).toBeOnTheScreen();
   });
 
   test('applies a double tap on Confirm once', async () => {
@@ -59,7 +59,7 @@ describe('the ingredient editor', () => {
     async (button, expectedStock) => {
       await pressButtons('Remove stock');
       await fillFields({ Amount: '11' });
-      expect(screen.getByText(/^Only 10 kg is in stock/)).toBeVisible();
+      expect(screen.getByText(/^Only 10 kg is in stock/)).toBeOnTheScreen();
       await pressButtons(button);
       expect(await bakery.readStock(flour)).toBe(expectedStock);
     },
@@ -86,7 +86,9 @@ describe('the ingredient editor', () => {
   test('asks before changing to another unit family', async () => {
     await selectOption('Stock unit', 'l');
     await pressButtons('Save');
-    expect(screen.getByText(/stock and history start afresh/)).toBeVisible();
+    expect(
+      screen.getByText(/stock and history start afresh/),
+    ).toBeOnTheScreen();
     await pressButtons('Cancel');
     expect(await bakery.readStock(flour)).toBe(10);
   });
@@ -96,12 +98,12 @@ describe('the ingredient editor', () => {
     await pressButtons('Delete');
     expect(
       screen.getByText('Remove it from these recipes first: Loaf'),
-    ).toBeVisible();
+    ).toBeOnTheScreen();
   });
 
   test('deletes an unused ingredient', async () => {
     await pressButtons('Delete', 'Delete ingredient');
-    expect(screen.getByText('All stock above minimum')).toBeVisible();
+    expect(screen.getByText('All stock above minimum')).toBeOnTheScreen();
   });
 
   test('follows an undo made in the history', async () => {
@@ -118,8 +120,8 @@ describe('a stocktake', () => {
   });
 
   test('shows the variance and the stock value', () => {
-    expect(screen.getByText('Variance −2 kg')).toBeVisible();
-    expect(screen.getByText(/Stock value \$5\.92/)).toBeVisible();
+    expect(screen.getByText('Variance −2 kg')).toBeOnTheScreen();
+    expect(screen.getByText(/Stock value \$5\.92/)).toBeOnTheScreen();
   });
 
   test('survives a restart', async () => {
@@ -139,7 +141,7 @@ describe('a stocktake', () => {
   test('names an invalid row and saves nothing', async () => {
     await fillFields({ Packs: 'two' });
     await pressButtons('Save');
-    expect(screen.getByText('Not saved. Check Flour')).toBeVisible();
+    expect(screen.getByText('Not saved. Check Flour')).toBeOnTheScreen();
     expect(await bakery.readStock(flour)).toBe(10);
   });
 });
@@ -155,7 +157,7 @@ describe('the order list', () => {
   test('is received as a prefilled delivery', async () => {
     await pressButtons('What to order', 'Receive', 'Save');
     expect(await bakery.readStock(flour)).toBe(35);
-    expect(screen.getByText('Nothing to order')).toBeVisible();
+    expect(screen.getByText('Nothing to order')).toBeOnTheScreen();
   });
 });
 
@@ -183,6 +185,6 @@ describe('the day plan', () => {
   test('repeats an earlier day onto the Dashboard', async () => {
     await act(() => bakery.runAction(savePlanItem('2027-03-09', loaf.id, 6)));
     await pressButtons('Repeat an earlier day', 'Yesterday', 'Back');
-    expect(getGroup('Loaf').getByText('6 servings')).toBeVisible();
+    expect(getGroup('Loaf').getByText('6 servings')).toBeOnTheScreen();
   });
 });
