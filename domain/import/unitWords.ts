@@ -6,6 +6,7 @@ import type { Amount, Unit } from '../units';
 const SPELLINGS: [qty: number, unit: Unit, words: string][] = [
   [0.001, 'g', 'mg milligram milligrams'],
   [1, 'g', 'g gr grs gm gms grm gram grams gramme grammes gramm grammi gramos'],
+  [10, 'g', 'dag dkg'],
   [1, 'kg', 'kg kgs kilo kilos kilogram kilograms kilogramme kilogrammes'],
   [1, 'ml', 'ml mls cc millilitre millilitres milliliter milliliters'],
   [10, 'ml', 'cl centilitre centilitres centiliter centiliters'],
@@ -49,5 +50,6 @@ export const UNSUPPORTED_UNIT = [
   '(?:pint|pt|quart|qt|gallon|gal|cup|mug|stick|shot|scoop|ladle)(?:ful)?s?',
   '(?:tea|table|dessert)? ?spoon(?:ful)?s?|(?:tsp|tbsp|tbl|tblsp|tb|dsp|dstsp)s?|c|t',
   '(?:pinch|dash|splash|bunch|inch)(?:es)?|(?:handful|knob|drop|part)s?|cm|mm',
-  'el|tl|msp|prisen?|tassen?|becher|cs|càs|càc|cuill[a-zèé]*|pincées?|cucharad[a-z]*|tazas?|cucchia[a-z]*|msk|tsk|ss|ts',
+  'el|tl|msp|prisen?|tassen?|becher|cs|càs|càc|cuill[a-zèé]*|pincées?|cucharad[a-z]*|tazas?|cucchia[a-z]*|msk|tsk|krm|spsk|ss|ts',
+  'würfel|(?:eet|thee)lepels?|colher(?:es)?|xícaras?|łyż[a-z]*|szklan[a-z]*',
 ].join('|');

@@ -5,7 +5,7 @@ import type { NameAndRemark } from './splitName';
 /** Words that describe an ingredient's state or size and never make it another product. */
 const DESCRIPTIVE_WORDS =
   /\b(?:softened|melted|sifted|beaten|chopped|grated|sliced|diced|finely|roughly|lightly|freshly|cold|chilled|warm|lukewarm|tepid|boiling|room temperature|large|medium|small|ripe|organic|free[ -]range|good[ -]quality)\b/gi;
-const TRAILING_PERCENT = / [\d.,]+ ?%$/;
+const BAKERS_PERCENT = /^[\d.,]+ ?% | [\d.,]+ ?%$/;
 
 function toSingular(word: string): string {
   return word.replace(/ies$|ie$/, 'y').replace(/(o|ch|sh)es$|([^s])s$/, '$1$2');
@@ -47,7 +47,7 @@ export function createNameMatcher<T extends { name: string }>(
       ...remark.split(', ').map(detail => `${name} ${detail}`),
       name,
       plainName,
-      plainName.replace(TRAILING_PERCENT, ''),
+      plainName.replace(BAKERS_PERCENT, ''),
     ];
     return mostSpecificFirst.map(findItem).find(Boolean) ?? null;
   };

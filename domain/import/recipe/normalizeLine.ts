@@ -39,7 +39,8 @@ const MARKUP_REWRITES: Rewrite[] = [
   ],
   [/[\s|]+$/, ''],
   [/ ?[\t|][\s|]*/g, ': '],
-  [/([a-zà-ž]{2}[.,]+)(?=\d)/gi, '$1 '],
+  // "Salt,10 g" and "Salt10g".
+  [/([a-zà-ž]{2}[.,]+|[a-zà-ž]{4})(?=\d)/gi, '$1 '],
 ];
 
 const AMOUNT_REWRITES: Rewrite[] = [
@@ -65,6 +66,11 @@ const AMOUNT_REWRITES: Rewrite[] = [
   [
     new RegExp(`^(${NUMBER})(${BRACKETED_MEASURE}) (cups?|tb?sp) `, 'i'),
     '$1 $3$2 ',
+  ],
+  // "Eggs: 3 large" and "Milk 200 ml warm" end in a remark.
+  [
+    /^(\D+ [\d.,]+(?: ?[a-z]{1,2})?) (large|medium|small|warm|cold|hot|soft|softened|melted)$/i,
+    '$1, $2',
   ],
   // "Zest of 2 lemons".
   [
