@@ -12,6 +12,7 @@ function resolvePath(relativePath: string): string {
 
 export default defineConfig(({ mode }) => ({
   root: resolvePath('.'),
+  cacheDir: resolvePath(`../node_modules/.vite/${mode}`),
   server: { host: '127.0.0.1' },
   preview: { host: '127.0.0.1' },
   define: { __DEV__: mode !== 'production', global: 'globalThis' },

@@ -96,17 +96,15 @@ export function sortForEntry(
 }
 
 export function toDeliveryEntries(lines: OrderLine[]): BulkEntries {
-  return lines.reduce<BulkEntries>(
-    (entries, { ingredient, packCount, qty }) =>
-      updateBulkEntry(
-        entries,
-        ingredient,
-        packCount === null
-          ? { loose: formatUnambiguous(qty) }
-          : { packs: String(packCount) },
-      ),
-    {},
-  );
+  const entries: BulkEntries = {};
+  for (const { ingredient, packCount, qty } of lines) {
+    const text =
+      packCount === null
+        ? { loose: formatUnambiguous(qty) }
+        : { packs: String(packCount) };
+    Object.assign(entries, updateBulkEntry({}, ingredient, text));
+  }
+  return entries;
 }
 
 export function parseBulkEntry(
