@@ -39,6 +39,10 @@ export default function ScrollContent({
   const viewport = useRef({ offset: 0, height: 0 });
   const [controls] = useState<ScrollControls>(() => ({
     invalidFields: new Set(),
+    viewportListeners: new Set(),
+    measureOffset: async view =>
+      (await measureBounds(view, contentRef.current)).top -
+      viewport.current.offset,
     async revealView(view) {
       const { bottom } = await measureBounds(view, contentRef.current);
       const y = bottom + GUTTER - viewport.current.height;
@@ -67,13 +71,19 @@ export default function ScrollContent({
     return () => clearTimeout(timer);
   }, [rejectionCount, controls]);
 
+  function notifyViewportListeners(): void {
+    controls.viewportListeners.forEach(listener => listener());
+  }
+
   return (
     <ScrollView
       ref={scrollRef}
       keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={100}
+      scrollEventThrottle={50}
+      onContentSizeChange={notifyViewportListeners}
       onScroll={event => {
         viewport.current.offset = event.nativeEvent.contentOffset.y;
+        notifyViewportListeners();
       }}
       onLayout={event => {
         viewport.current.height = event.nativeEvent.layout.height;

@@ -18,6 +18,7 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Called once the native modal is on screen and its fields can take focus. */
   onOpen?: () => void;
+  isDismissible?: boolean;
 }
 
 /** A bottom sheet that is open while it is mounted. iOS cannot present two at once. */
@@ -25,6 +26,7 @@ export default function Sheet({
   title,
   onClose,
   onOpen,
+  isDismissible = true,
   children,
 }: SheetProps): ReactElement {
   const sheetRef = useRef<ActionSheetRef>(null);
@@ -38,6 +40,7 @@ export default function Sheet({
       ref={sheetRef}
       onClose={() => onClose()}
       onOpen={onOpen}
+      closable={isDismissible}
       drawUnderStatusBar={false}
       disableElevation
       defaultOverlayOpacity={0.5}

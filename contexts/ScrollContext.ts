@@ -4,6 +4,10 @@ import type { View } from 'react-native';
 export interface ScrollControls {
   /** The fields inside the scroll view that currently show an error. */
   invalidFields: Set<View>;
+  /** Called after each scroll and each change of the content's size. */
+  viewportListeners: Set<() => void>;
+  /** Resolves to the distance from the top of the viewport down to the top of `view`. */
+  measureOffset: (view: View) => Promise<number>;
   /** Scrolls down just enough to show the bottom of `view`. */
   revealView: (view: View) => void;
 }

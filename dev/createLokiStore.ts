@@ -1,8 +1,23 @@
-import type { Database } from '@nozbe/watermelondb';
+import { Q, type Database } from '@nozbe/watermelondb';
 import { deleteRows, saveRows, type Change } from '../domain/storage/action';
+import type { Query } from '../domain/storage/reader';
 import { TABLE_NAMES, type Row } from '../domain/storage/tables';
 import { createWatermelonStore } from '../services/database/createWatermelonStore';
 import type { Store } from '../services/database/store';
+import { toClauses } from '../services/database/toClauses';
+import { createRowComparator } from './createRowComparator';
+
+/** Loki's own sort converts each string to a number first, which is slow and differs from SQLite. */
+function toLokiClauses<R>(query: Query<R>): Q.Clause[] {
+  return [
+    ...toClauses(query).filter(
+      ({ type }) => type !== 'sortBy' && type !== 'take',
+    ),
+    Q.unsafeLokiTransform(rows =>
+      rows.sort(createRowComparator(query)).slice(0, query.limit),
+    ),
+  ];
+}
 
 export function saveLokiDatabase(database: Database): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -17,7 +32,7 @@ export function saveLokiDatabase(database: Database): Promise<void> {
 
 /** The app's WatermelonDB store on the LokiJS adapter, which runs no SQL. */
 export function createLokiStore(database: Database): Store {
-  const store = createWatermelonStore(database);
+  const store = createWatermelonStore(database, toLokiClauses);
 
   // Loki's autosave would lose a write that is followed by an immediate reload.
   async function commit(changes: Change[]): Promise<void> {

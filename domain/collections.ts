@@ -32,6 +32,12 @@ export function toggleItem<T>(items: readonly T[], item: T): T[] {
     : [...items, item];
 }
 
+export function splitIntoChunks<T>(items: readonly T[], size: number): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
 export function getId(item: { id: string }): string {
   return item.id;
 }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { ReportProgress } from '../domain/backup/format';
+import type { ReportProgress } from '../domain/progress';
 import { useToast } from './useServices';
 
 interface ProgressTask {

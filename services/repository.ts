@@ -1,4 +1,5 @@
 import type { Ingredient } from '../domain/ingredients/records';
+import type { ReportProgress } from '../domain/progress';
 import type { Result } from '../domain/result';
 import type { AdjustmentRequest } from '../domain/stock/actions';
 import type { Action } from '../domain/storage/action';
@@ -18,7 +19,10 @@ export interface Repository extends Reader {
   /** Runs `action` with exclusive access and commits the changes that it returns. */
   execute<T>(action: Action<T>): Promise<Result<T>>;
   /** Replaces every row with the validated `snapshot` and erases the old content from disk. */
-  replaceAll(snapshot: Snapshot): Promise<void>;
+  replaceAll(
+    snapshot: Snapshot,
+    reportProgress?: ReportProgress,
+  ): Promise<void>;
   /**
    * Runs `read` now and after each write to a table that it read.
    * @returns A function that unsubscribes.

@@ -1,4 +1,3 @@
-import type { Snapshot } from '../domain/storage/tables';
 import type { Repository } from './repository';
 
 /**
@@ -28,5 +27,5 @@ export interface Storage {
   /** Rejects with a `StorageError`, leaving the file untouched, if it cannot be opened. */
   open(): Promise<Repository>;
   /** Writes `snapshot` to a new database, which `open` uses from then on. The old file is kept. */
-  recover(snapshot: Snapshot): Promise<void>;
+  recover: Repository['replaceAll'];
 }

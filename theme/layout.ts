@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 export const GUTTER = 20;
+export const ROW_HEIGHT = 72;
 export const CARD_RADIUS = 20;
 export const FIELD_RADIUS = 14;
 export const MAX_CONTENT_WIDTH = 672;

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
+import { startTransition, useOptimistic, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import Icon from '../Icon';
@@ -18,6 +18,15 @@ export default function SearchField({
   onChangeText,
 }: SearchFieldProps): ReactElement {
   const palette = usePalette();
+  const [text, setText] = useOptimistic(value);
+
+  // The field updates at once and the results in a transition, so that a list never delays a keystroke.
+  function changeText(newText: string): void {
+    startTransition(() => {
+      setText(newText);
+      onChangeText(newText);
+    });
+  }
   return (
     <View className="flex-row items-center gap-1 rounded-field border border-outline bg-card pl-3.5">
       <Icon icon={Search} color="muted" size={20} />
@@ -25,8 +34,8 @@ export default function SearchField({
         aria-label={label}
         placeholder={label}
         placeholderTextColor={palette.muted}
-        value={value}
-        onChangeText={onChangeText}
+        value={text}
+        onChangeText={changeText}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"

@@ -3,6 +3,7 @@ import { Deflate } from 'pako';
 import { toDay } from '../days';
 import { fail } from '../result';
 import { commitChanges, type Action } from '../storage/action';
+import { forEachPage } from '../storage/forEachPage';
 import {
   listColumnNames,
   TABLE_NAMES,
@@ -16,10 +17,9 @@ import {
   MAX_BACKUP_BYTES,
   MAX_BACKUP_CHARACTERS,
   MAX_BACKUP_ROWS,
-  ROWS_PER_CHUNK,
   type BackupHeader,
-  type ReportProgress,
 } from './format';
+import type { ReportProgress } from '../progress';
 
 const COMPRESSION_LEVEL = 3;
 
@@ -66,17 +66,11 @@ export function createBackup(
 
     writeLine(JSON.stringify(createHeader(createdAt)));
     for (const [tableIndex, table] of TABLE_NAMES.entries()) {
-      let rows: Row[] = [];
-      do {
-        rows = await reader.list(table, {
-          orderBy: ['id'],
-          after: rows.at(-1),
-          limit: ROWS_PER_CHUNK,
-        });
+      await forEachPage(reader, table, ['id'], async rows => {
         rowCount += rows.length;
         writeLine(encodeChunk(table, rows, createdAt));
         await reportProgress(tableIndex / TABLE_NAMES.length);
-      } while (rows.length === ROWS_PER_CHUNK);
+      });
     }
     deflate.push(new Uint8Array(), true);
 

@@ -8,7 +8,6 @@ import type { Snapshot } from '../storage/tables';
  */
 export const BACKUP_FORMAT = 'tarebook-backup';
 export const BACKUP_VERSION = 1;
-export const ROWS_PER_CHUNK = 1000;
 
 /** Writing applies the same limits as reading, so every backup can be restored. */
 export const MAX_BACKUP_BYTES = 200_000_000;
@@ -36,6 +35,3 @@ export interface Backup {
   createdAt: string;
   snapshot: Snapshot;
 }
-
-/** Receives the completed fraction, from 0 to 1. Awaiting it lets the screen update. */
-export type ReportProgress = (fraction: number) => Promise<void>;

@@ -17,8 +17,8 @@ import {
   MAX_BACKUP_ROWS,
   type Backup,
   type BackupHeader,
-  type ReportProgress,
 } from './format';
+import type { ReportProgress } from '../progress';
 import { readGzipLines } from './readGzipLines';
 
 const chunkSchema = v.object({

@@ -4,8 +4,8 @@ import {
   MAX_BACKUP_BYTES,
   MAX_BACKUP_CHARACTERS,
   MAX_LINE_CHARACTERS,
-  type ReportProgress,
 } from './format';
+import type { ReportProgress } from '../progress';
 import { BackupError } from './BackupError';
 
 const SLICE_BYTES = 64 * 1024;

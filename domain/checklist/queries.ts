@@ -10,6 +10,7 @@ import {
 
 export interface ChecklistItem {
   taskId: string;
+  day: Day;
   section: ChecklistSection;
   /** The wording that applied on the day. */
   title: string;
@@ -39,7 +40,20 @@ export function getTitleOnDay(task: ChecklistTask, day: Day): string {
   );
 }
 
-/** `ticks` are the ticks of `day`. Items are in section and position order. */
+/** Returns every task, deleted ones included, in section and position order. */
+export async function readAllTasks(reader: Reader): Promise<ChecklistTask[]> {
+  return sortBySection(sortByPosition(await reader.list('checklistTasks')));
+}
+
+export function sortBySection<T extends { section: ChecklistSection }>(
+  items: readonly T[],
+): T[] {
+  return SECTIONS.flatMap(section =>
+    items.filter(item => item.section === section),
+  );
+}
+
+/** `tasks` come from `readAllTasks`, and `ticks` are the ticks of `day`. */
 export function buildChecklist(
   tasks: ChecklistTask[],
   ticks: ChecklistTick[],
@@ -47,14 +61,11 @@ export function buildChecklist(
   today: Day,
 ): ChecklistItem[] {
   const doneAtByTaskId = new Map(ticks.map(tick => [tick.taskId, tick.doneAt]));
-  return sortByPosition(
-    tasks.filter(task =>
-      isTaskShown(task, doneAtByTaskId.has(task.id), day, today),
-    ),
-  )
-    .sort((a, b) => SECTIONS.indexOf(a.section) - SECTIONS.indexOf(b.section))
+  return tasks
+    .filter(task => isTaskShown(task, doneAtByTaskId.has(task.id), day, today))
     .map(task => ({
       taskId: task.id,
+      day,
       section: task.section,
       title: getTitleOnDay(task, day),
       doneAt: doneAtByTaskId.get(task.id) ?? null,
@@ -67,7 +78,7 @@ export async function readChecklist(
   today: Day,
 ): Promise<ChecklistItem[]> {
   return buildChecklist(
-    await reader.list('checklistTasks'),
+    await readAllTasks(reader),
     await reader.list('checklistTicks', { where: { day } }),
     day,
     today,

@@ -1,4 +1,4 @@
-import type { ReportProgress } from '../backup/format';
+import type { ReportProgress } from '../progress';
 import type { Day } from '../days';
 import type { DecimalMark } from '../numbers/parseNumber';
 import type { Reader } from '../storage/reader';

@@ -1,4 +1,4 @@
-import { buildChecklist } from '../checklist/queries';
+import { buildChecklist, readAllTasks } from '../checklist/queries';
 import { SECTION_LABELS } from '../checklist/records';
 import {
   getId,
@@ -6,9 +6,9 @@ import {
   indexById,
   sortByPosition,
   sumBy,
+  splitIntoChunks,
 } from '../collections';
 import { countDays, formatTime, listDays, toDay, type Day } from '../days';
-import { splitIntoChunks } from '../import/chunks';
 import { formatAllergensCell } from '../import/ingredients/differences';
 import { FIELD_LABELS, IMPORT_FIELDS } from '../import/ingredients/fields';
 import { readIngredients } from '../ingredients/queries';
@@ -17,8 +17,8 @@ import { readRecipes } from '../recipes/queries';
 import type { Recipe, RecipeLine } from '../recipes/records';
 import { isCount } from '../stock/ledger';
 import { REASON_LABELS, type StockAdjustment } from '../stock/records';
-import type { Query, Reader } from '../storage/reader';
-import type { Row, TableName } from '../storage/tables';
+import { forEachPage, PAGE_SIZE } from '../storage/forEachPage';
+import type { Reader } from '../storage/reader';
 import type { CsvRow } from './csv';
 
 interface ExportContext {
@@ -33,31 +33,13 @@ interface Exporter {
   exportRows: (context: ExportContext) => Promise<void>;
 }
 
-export const PAGE_SIZE = 500;
-const RECIPES_PER_PAGE = 50;
+export const RECIPES_PER_PAGE = 50;
 const DAYS_PER_PAGE = 30;
 const STATUS_LABELS: Record<StockAdjustment['status'], string> = {
   applied: '',
   undone: 'Undone',
   reversal: 'Reversal',
 };
-
-async function forEachPage<T extends TableName>(
-  reader: Reader,
-  table: T,
-  orderBy: Query<Row<T>>['orderBy'],
-  onPage: (page: Row<T>[]) => Promise<void>,
-): Promise<void> {
-  let page: Row<T>[] = [];
-  do {
-    page = await reader.list(table, {
-      orderBy,
-      after: page.at(-1),
-      limit: PAGE_SIZE,
-    });
-    await onPage(page);
-  } while (page.length === PAGE_SIZE);
-}
 
 async function writeChunks<T>(
   { writeRows }: ExportContext,
@@ -217,7 +199,7 @@ export const checklistExporter: Exporter = {
   header: ['Date', 'Section', 'Task', 'Done', 'Time'],
   async exportRows(context) {
     const { reader, today } = context;
-    const tasks = await reader.list('checklistTasks');
+    const tasks = await readAllTasks(reader);
     const [from = today] = [today, ...tasks.map(task => task.addedOn)].sort();
     const chunks = splitIntoChunks(
       listDays({ from, to: today }),

@@ -1,12 +1,7 @@
-import type { ReportProgress } from '../backup/format';
+import { splitIntoChunks } from '../collections';
+import type { ReportProgress } from '../progress';
 
 const CHUNK_SIZE = 250;
-
-export function splitIntoChunks<T>(items: readonly T[], size: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
 
 /** Maps `items` in order, awaiting `reportProgress` between chunks. */
 export async function mapInChunks<T, U>(

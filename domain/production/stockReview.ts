@@ -92,10 +92,13 @@ async function isCountedAfter(
   ingredient: Ingredient,
   timestamp: string,
 ): Promise<boolean> {
+  // With `countedSequence` 0, only an opening count can exist; the rest of the ledger is not searched.
+  const sequence =
+    ingredient.countedSequence === 0 ? 1 : { gt: ingredient.countedSequence };
   const [latestCount] = await reader.list('stockAdjustments', {
     where: {
       ingredientId: ingredient.id,
-      sequence: { gt: ingredient.countedSequence },
+      sequence,
       priorCountedSequence: { gte: 0 },
       status: 'applied',
     },

@@ -1,5 +1,10 @@
-import { buildChecklist, type ChecklistItem } from '../checklist/queries';
-import { SECTIONS, type ChecklistSection } from '../checklist/records';
+import {
+  buildChecklist,
+  readAllTasks,
+  sortBySection,
+  type ChecklistItem,
+} from '../checklist/queries';
+import type { ChecklistSection } from '../checklist/records';
 import { groupBy } from '../collections';
 import { listDays, type Day, type DayRange } from '../days';
 import type { Reader } from '../storage/reader';
@@ -21,10 +26,8 @@ export interface ChecklistWeek {
   items: ChecklistItem[];
 }
 
-type DatedItem = ChecklistItem & { day: Day };
-
 /** A task that was renamed during the week has one row per wording. */
-function buildWeek(week: DayRange, items: DatedItem[]): ChecklistWeek {
+function buildWeek(week: DayRange, items: ChecklistItem[]): ChecklistWeek {
   const days = listDays(week);
   const rows = [...groupBy(items, item => `${item.taskId}/${item.title}`)].map(
     ([key, group]) => ({
@@ -37,9 +40,7 @@ function buildWeek(week: DayRange, items: DatedItem[]): ChecklistWeek {
   return {
     week,
     days,
-    rows: rows.sort(
-      (a, b) => SECTIONS.indexOf(a.section) - SECTIONS.indexOf(b.section),
-    ),
+    rows: sortBySection(rows),
     items,
   };
 }
@@ -50,7 +51,7 @@ export async function readChecklistReport(
   range: DayRange,
   today: Day,
 ): Promise<ChecklistWeek[]> {
-  const tasks = await reader.list('checklistTasks');
+  const tasks = await readAllTasks(reader);
   const ticks = await reader.list('checklistTicks', {
     where: { day: { gte: range.from, lte: range.to } },
   });
@@ -64,9 +65,7 @@ export async function readChecklistReport(
       buildWeek(
         getPeriod('week', monday),
         days.flatMap(day =>
-          buildChecklist(tasks, ticksByDay.get(day) ?? [], day, today).map(
-            item => ({ ...item, day }),
-          ),
+          buildChecklist(tasks, ticksByDay.get(day) ?? [], day, today),
         ),
       ),
     )

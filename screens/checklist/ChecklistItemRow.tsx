@@ -2,24 +2,23 @@ import type { ReactElement } from 'react';
 import CheckboxRow from '../../components/CheckboxRow';
 import { tickTask, untickTask } from '../../domain/checklist/actions';
 import type { ChecklistItem } from '../../domain/checklist/queries';
-import { formatTime, type Day } from '../../domain/days';
+import { formatTime } from '../../domain/days';
 import { useAction } from '../../hooks/useAction';
 import { useToast } from '../../hooks/useServices';
 
 interface ChecklistItemRowProps {
   item: ChecklistItem;
-  day: Day;
+
   isReadOnly: boolean;
   onToggle: () => void;
 }
 
 export default function ChecklistItemRow({
   item,
-  day,
   isReadOnly,
   onToggle,
 }: ChecklistItemRowProps): ReactElement {
-  const { taskId, title, doneAt } = item;
+  const { taskId, day, title, doneAt } = item;
   const { setToast } = useToast();
   const runTick = useAction(tickTask);
   const runUntick = useAction(untickTask);

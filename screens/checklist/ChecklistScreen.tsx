@@ -90,7 +90,6 @@ export default function ChecklistScreen({
                       <ChecklistItemRow
                         key={item.taskId}
                         item={item}
-                        day={day}
                         isReadOnly={isPast}
                         onToggle={refreshToday}
                       />

@@ -1,6 +1,7 @@
 import {
   createContext,
   useContext,
+  useDeferredValue,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -70,14 +71,14 @@ export default function EstimateFiguresProvider({
     readRecipeGraph,
     getDistinct(products.map(({ recipeId }) => recipeId)),
   );
+  // Deferred, so that rendering the results never delays a keystroke.
+  const figures = useDeferredValue(
+    calculateFigures(
+      { products, overheads, marginPct, storedMarginPct },
+      graph,
+    ),
+  );
   return (
-    <EstimateFiguresContext
-      value={calculateFigures(
-        { products, overheads, marginPct, storedMarginPct },
-        graph,
-      )}
-    >
-      {children}
-    </EstimateFiguresContext>
+    <EstimateFiguresContext value={figures}>{children}</EstimateFiguresContext>
   );
 }

@@ -64,8 +64,10 @@ export default function RecoveryScreen({
               describeReplacedData={async () =>
                 "The file that won't open is kept."
               }
-              restoreSnapshot={snapshot =>
-                runWrite(() => storage.recover(snapshot).then(succeed))
+              restoreSnapshot={(snapshot, reportProgress) =>
+                runWrite(() =>
+                  storage.recover(snapshot, reportProgress).then(succeed),
+                )
               }
               onRestored={resetErrorBoundary}
             />

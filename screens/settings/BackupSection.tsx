@@ -7,7 +7,7 @@ import Section from '../../components/Section';
 import Typography from '../../components/Typography';
 import { createBackup } from '../../domain/backup/createBackup';
 import { describeDatabase } from '../../domain/backup/describeContents';
-import type { ReportProgress } from '../../domain/backup/format';
+import type { ReportProgress } from '../../domain/progress';
 import { formatDate } from '../../domain/days';
 import { updateSettings } from '../../domain/settings/settings';
 import { useAction } from '../../hooks/useAction';

@@ -9,11 +9,8 @@ import Sheet from '../../components/Sheet';
 import SheetActions from '../../components/SheetActions';
 import { BackupError } from '../../domain/backup/BackupError';
 import { describeSnapshot } from '../../domain/backup/describeContents';
-import {
-  MAX_BACKUP_BYTES,
-  type Backup,
-  type ReportProgress,
-} from '../../domain/backup/format';
+import { MAX_BACKUP_BYTES, type Backup } from '../../domain/backup/format';
+import type { ReportProgress } from '../../domain/progress';
 import { parseBackup } from '../../domain/backup/parseBackup';
 import { formatDate, formatTime } from '../../domain/days';
 import { fail, type Result } from '../../domain/result';
@@ -25,7 +22,10 @@ const FAILURE_MESSAGE = "Couldn't restore that file — try again";
 
 interface RestoreButtonProps {
   describeReplacedData: () => Promise<string | undefined>;
-  restoreSnapshot: (snapshot: Snapshot) => Promise<Result<void>>;
+  restoreSnapshot: (
+    snapshot: Snapshot,
+    reportProgress: ReportProgress,
+  ) => Promise<Result<void>>;
   onRestored: () => void;
 }
 
@@ -64,8 +64,8 @@ export default function RestoreButton({
 
   function confirmRestore(snapshot: Snapshot): void {
     runTask(FAILURE_MESSAGE, async reportProgress => {
-      await reportProgress(1);
-      if ((await restoreSnapshot(snapshot)).ok) {
+      await reportProgress(0);
+      if ((await restoreSnapshot(snapshot, reportProgress)).ok) {
         setPending(null);
         onRestored();
       }
@@ -86,7 +86,11 @@ export default function RestoreButton({
       )}
       {refusal !== null && <Notice tone="danger" message={refusal} />}
       {pending && (
-        <Sheet title="Restore this backup?" onClose={() => setPending(null)}>
+        <Sheet
+          title="Restore this backup?"
+          isDismissible={progress === null}
+          onClose={() => setPending(null)}
+        >
           <RowGroup>
             <ListRow
               title={`Backup of ${formatDate(pending.createdAt)}, ${formatTime(pending.createdAt)}`}
@@ -105,7 +109,10 @@ export default function RestoreButton({
               onCancel={() => setPending(null)}
             />
           ) : (
-            <Notice message="Restoring… Keep Tarebook open." />
+            <ProgressSummary
+              label="Restoring… Keep Tarebook open."
+              fraction={progress}
+            />
           )}
         </Sheet>
       )}

@@ -52,7 +52,7 @@ export default function BulkEntryEditor({
   const requestConfirmation = useConfirm();
   const { setToast } = useToast();
   const [initialEntries] = useState({ ...prefill, ...storedEntries });
-  const { entries, updateEntry, clearEntries, flushWrite } = useBulkEntries(
+  const { entries, updateEntry, clearEntries, flushEntries } = useBulkEntries(
     kind,
     initialEntries,
   );
@@ -87,8 +87,7 @@ export default function BulkEntryEditor({
       return;
     }
     isSaving.current = true;
-    flushWrite();
-    const result = await onSave(entries);
+    const result = await onSave(flushEntries());
     if (result.ok) {
       return;
     }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, startTransition, useOptimistic, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import FieldRow from '../../components/fields/FieldRow';
@@ -18,12 +18,13 @@ import {
 } from '../../domain/stock/bulkEntry';
 import { getDeliveryPriceUnit } from '../../domain/stock/delivery';
 import { joinDetails } from '../../domain/text';
+import type { UpdateEntry } from './useBulkEntries';
 
 interface BulkEntryRowProps {
   kind: BulkEntryKind;
   ingredient: Ingredient;
   entry: BulkEntry | undefined;
-  onChange: (ingredient: Ingredient, text: Partial<BulkEntryText>) => void;
+  onChange: UpdateEntry;
 }
 
 function renderVariance(
@@ -45,9 +46,11 @@ function renderVariance(
 function BulkEntryRow({
   kind,
   ingredient,
-  entry,
+  entry: listEntry,
   onChange,
 }: BulkEntryRowProps): ReactElement {
+  // The row updates at once, and the list and its totals in a transition.
+  const [entry, setEntry] = useOptimistic(listEntry);
   const { id, name, unit, stockQty, packPrice, unitPrice } = ingredient;
   const pack = formatPack(ingredient);
   const parsed = entry && parseBulkEntry(entry, ingredient);
@@ -68,7 +71,11 @@ function BulkEntryRow({
         isNumeric
         value={entry?.[field] ?? ''}
         error={parsed?.ok === false ? parsed.fieldErrors[field] : undefined}
-        onChangeText={text => onChange(ingredient, { [field]: text })}
+        onChangeText={text =>
+          startTransition(() =>
+            setEntry(onChange(ingredient, { [field]: text })),
+          )
+        }
       />
     );
   }

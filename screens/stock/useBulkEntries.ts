@@ -1,46 +1,65 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { Ingredient } from '../../domain/ingredients/records';
 import {
   updateBulkEntry,
   type BulkEntries,
+  type BulkEntry,
   type BulkEntryKind,
   type BulkEntryText,
 } from '../../domain/stock/bulkEntry';
 import { useDraftWriter } from '../../hooks/useDraftWriter';
 
 /** Longer than the gap between keystrokes, so that typing is not interrupted by writes. */
-const AUTOSAVE_DELAY_MS = 300;
+const AUTOSAVE_DELAY_MS = 400;
+
+/** Returns the row's new entry, or undefined if the row is now blank. */
+export type UpdateEntry = (
+  ingredient: Ingredient,
+  text: Partial<BulkEntryText>,
+) => BulkEntry | undefined;
 
 interface BulkEntriesState {
+  /** May lag behind the keyboard, because rows update it in a transition. */
   entries: BulkEntries;
-  updateEntry: (ingredient: Ingredient, text: Partial<BulkEntryText>) => void;
+  updateEntry: UpdateEntry;
   clearEntries: () => void;
-  flushWrite: () => void;
+  /** Writes the pending draft and returns everything typed so far. */
+  flushEntries: () => BulkEntries;
 }
 
-/** Holds the typed rows, and stores them as a draft from the first edit on. `initialEntries` must be a stable reference. */
+/** Holds the typed rows, and stores them as a draft from the first edit on. */
 export function useBulkEntries(
   kind: BulkEntryKind,
   initialEntries: BulkEntries,
 ): BulkEntriesState {
   const [entries, setEntries] = useState(initialEntries);
+  const latestEntries = useRef(initialEntries);
   const { scheduleWrite, flushWrite } = useDraftWriter(kind, AUTOSAVE_DELAY_MS);
 
-  useEffect(() => {
-    if (entries !== initialEntries) {
-      scheduleWrite(Object.keys(entries).length > 0 ? entries : null);
-    }
-  }, [entries, initialEntries, scheduleWrite]);
-
-  const updateEntry = useCallback<BulkEntriesState['updateEntry']>(
-    (ingredient, text) =>
-      setEntries(current => updateBulkEntry(current, ingredient, text)),
-    [],
+  const replaceEntries = useCallback(
+    (newEntries: BulkEntries) => {
+      latestEntries.current = newEntries;
+      setEntries(newEntries);
+      scheduleWrite(Object.keys(newEntries).length > 0 ? newEntries : null);
+    },
+    [scheduleWrite],
   );
+
+  const updateEntry = useCallback<UpdateEntry>(
+    (ingredient, text) => {
+      replaceEntries(updateBulkEntry(latestEntries.current, ingredient, text));
+      return latestEntries.current[ingredient.id];
+    },
+    [replaceEntries],
+  );
+
   return {
     entries,
     updateEntry,
-    clearEntries: () => setEntries({}),
-    flushWrite,
+    clearEntries: () => replaceEntries({}),
+    flushEntries() {
+      flushWrite();
+      return latestEntries.current;
+    },
   };
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ReportProgress } from '../../domain/backup/format';
+import type { ReportProgress } from '../../domain/progress';
 import {
   importIngredients,
   type ImportSummary,

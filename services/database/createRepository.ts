@@ -75,9 +75,9 @@ export async function createRepository(
     delete: (table, id) =>
       store.runExclusive(() => commitBatch([deleteRow(table, id)])),
     adjustStock: request => execute(adjustStock(request)),
-    replaceAll: snapshot =>
+    replaceAll: (snapshot, reportProgress) =>
       store.runExclusive(async () => {
-        await store.replaceAll(snapshot);
+        await store.replaceAll(snapshot, reportProgress);
         notifyObservers(new Set(TABLE_NAMES));
       }),
   };

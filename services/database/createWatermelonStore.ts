@@ -47,13 +47,14 @@ function toOperation(
  */
 export function createWatermelonStore(
   database: Database,
+  buildClauses = toClauses,
 ): Omit<Store, 'replaceAll'> {
   return {
     async list(table, query = {}) {
       try {
         const rawRows: RawRow[] = await database
           .get(table)
-          .query(toClauses(query))
+          .query(buildClauses(query))
           .unsafeFetchRaw();
         return rawRows.map(rawRow => decodeRow(table, rawRow));
       } catch (error) {

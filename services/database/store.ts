@@ -1,6 +1,6 @@
 import type { Change } from '../../domain/storage/action';
 import type { Reader } from '../../domain/storage/reader';
-import type { Snapshot } from '../../domain/storage/tables';
+import type { Repository } from '../repository';
 
 /** The storage primitives on which `createRepository` builds. */
 export interface Store extends Omit<Reader, 'get'> {
@@ -8,5 +8,5 @@ export interface Store extends Omit<Reader, 'get'> {
   runExclusive<T>(work: () => Promise<T>): Promise<T>;
   /** Atomically applies `changes`, which hold at most one change per row. */
   commit(changes: Change[]): Promise<void>;
-  replaceAll(snapshot: Snapshot): Promise<void>;
+  replaceAll: Repository['replaceAll'];
 }

@@ -1,3 +1,4 @@
+import { createRowComparator } from '../../dev/createRowComparator';
 import type { Comparison, Query } from '../../domain/storage/reader';
 import {
   createEmptySnapshot,
@@ -24,17 +25,9 @@ function matchesCondition<V>(
   );
 }
 
-function runQuery<R>(
-  rows: R[],
-  { where = {}, orderBy = [], descending, after, limit }: Query<R>,
-) {
-  function compareRows(a: R, b: R) {
-    const column = orderBy.find(name => a[name] !== b[name]);
-    if (!column) {
-      return 0;
-    }
-    return a[column] < b[column] === Boolean(descending) ? 1 : -1;
-  }
+function runQuery<R>(rows: R[], query: Query<R>) {
+  const { where = {}, after, limit } = query;
+  const compareRows = createRowComparator(query);
 
   return rows
     .filter(row =>

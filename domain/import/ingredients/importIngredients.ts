@@ -1,4 +1,4 @@
-import type { ReportProgress } from '../../backup/format';
+import type { ReportProgress } from '../../progress';
 import { applyIngredientValues } from '../../ingredients/applyIngredientValues';
 import { mapInChunks } from '../chunks';
 import { filterUsedIngredientIds } from '../../recipes/usage';

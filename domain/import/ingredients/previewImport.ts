@@ -1,4 +1,4 @@
-import type { ReportProgress } from '../../backup/format';
+import type { ReportProgress } from '../../progress';
 import type { IngredientValues } from '../../ingredients/applyIngredientValues';
 import type { Ingredient } from '../../ingredients/records';
 import { toNameKey } from '../../names';

@@ -1,9 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo, useState, type ReactElement } from 'react';
-import { useFieldArray, useFormContext } from 'react-hook-form';
+import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
+import { View } from 'react-native';
 import ActionButton from '../../../components/ActionButton';
 import ButtonRow from '../../../components/ButtonRow';
 import Section from '../../../components/Section';
+import WindowedRows from '../../../components/WindowedRows';
 import type { LineCatalog } from '../../../domain/recipes/queries';
 import {
   EMPTY_LINE_FORM,
@@ -11,6 +13,8 @@ import {
 } from '../../../domain/recipes/recipeForm';
 import LineCard from './LineCard';
 import { createLineOptions } from './lineOptions';
+
+const LINE_CARD_HEIGHT = 252;
 
 interface LineListEditorProps {
   catalog: LineCatalog;
@@ -26,6 +30,7 @@ export default function LineListEditor({
     control,
     name: 'lines',
   });
+  const { errors } = useFormState({ control, name: 'lines' });
   const lineOptions = useMemo(
     () => createLineOptions(catalog, recipeId),
     [catalog, recipeId],
@@ -33,19 +38,25 @@ export default function LineListEditor({
   const [initialIds] = useState(() => new Set(fields.map(({ id }) => id)));
   return (
     <Section title="Ingredients">
-      {fields.map(({ id, type, reviewNote }, index) => (
-        <LineCard
-          key={id}
-          index={index}
-          type={type}
-          reviewNote={reviewNote}
-          isLast={index === fields.length - 1}
-          isAdded={!initialIds.has(id)}
-          lineOptions={lineOptions}
-          onSwap={swap}
-          onRemove={remove}
-        />
-      ))}
+      <WindowedRows
+        items={fields}
+        estimatedRowHeight={LINE_CARD_HEIGHT}
+        isPinned={index => errors.lines?.[index] !== undefined}
+        renderRow={({ id, type, reviewNote }, index) => (
+          <View className="pb-3">
+            <LineCard
+              index={index}
+              type={type}
+              reviewNote={reviewNote}
+              isLast={index === fields.length - 1}
+              isAdded={!initialIds.has(id)}
+              lineOptions={lineOptions}
+              onSwap={swap}
+              onRemove={remove}
+            />
+          </View>
+        )}
+      />
       <ButtonRow>
         <ActionButton
           label="Add line"

@@ -1,5 +1,8 @@
 import {
   createContext,
+  useContext,
+  useDeferredValue,
+  useMemo,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -30,6 +33,13 @@ export function useScale(): ScaleState {
   return useRequiredContext(ScaleContext);
 }
 
+const DisplayedScaleContext = createContext<Scale | null>(null);
+
+/** The scale for amounts on screen, or null while the input is invalid. It follows each keystroke in a deferred render. */
+export function useDisplayedScale(): Scale | null {
+  return useContext(DisplayedScaleContext);
+}
+
 interface ScaleProviderProps extends PropsWithChildren {
   formula: Formula;
   initialScale: Scale | undefined;
@@ -44,15 +54,31 @@ export default function ScaleProvider({
   const [form, setForm] = useState(() =>
     createScaleForm(formula, initialScale),
   );
-  const scale = parseScaleForm(form, formula);
-  const state: ScaleState = {
-    form,
-    scale,
-    updateForm: update => setForm({ ...form, ...update }),
-    changeMode: (mode, lineId) =>
-      setForm(
-        toScaleForm(formula, mode, scale.ok ? scale.value : undefined, lineId),
-      ),
-  };
-  return <ScaleContext value={state}>{children}</ScaleContext>;
+  const state = useMemo((): ScaleState => {
+    const scale = parseScaleForm(form, formula);
+    return {
+      form,
+      scale,
+      updateForm: update => setForm({ ...form, ...update }),
+      changeMode: (mode, lineId) =>
+        setForm(
+          toScaleForm(
+            formula,
+            mode,
+            scale.ok ? scale.value : undefined,
+            lineId,
+          ),
+        ),
+    };
+  }, [form, formula]);
+  const displayedScale = useDeferredValue(
+    state.scale.ok ? state.scale.value : null,
+  );
+  return (
+    <ScaleContext value={state}>
+      <DisplayedScaleContext value={displayedScale}>
+        {children}
+      </DisplayedScaleContext>
+    </ScaleContext>
+  );
 }

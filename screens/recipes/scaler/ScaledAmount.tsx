@@ -6,7 +6,7 @@ import {
   isDisplayLossy,
 } from '../../../domain/amounts';
 import type { Unit } from '../../../domain/units';
-import { useScale } from './ScaleProvider';
+import { useDisplayedScale } from './ScaleProvider';
 
 export interface ScaledAmountProps {
   baseQty: number;
@@ -17,8 +17,8 @@ export default function ScaledAmount({
   baseQty,
   unit,
 }: ScaledAmountProps): ReactElement {
-  const { scale } = useScale();
-  const qty = scale.ok ? baseQty * scale.value.factor : null;
+  const scale = useDisplayedScale();
+  const qty = scale ? baseQty * scale.factor : null;
   return (
     <>
       <Typography variant="amount" className="max-w-full text-right">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import Separator from '../../../components/Separator';
+import WindowedRows from '../../../components/WindowedRows';
 import { calculateLinePercent } from '../../../domain/recipes/bakersPercent';
 import { calculateSubRecipeFactor } from '../../../domain/recipes/expandRecipes';
 import {
@@ -9,6 +9,7 @@ import {
   type RecipeGraph,
 } from '../../../domain/recipes/graph';
 import type { RecipeLine } from '../../../domain/recipes/records';
+import { ROW_HEIGHT } from '../../../theme/layout';
 import LineHeading from '../LineHeading';
 import ScaledLineRow from './ScaledLineRow';
 import SubRecipeRow from './SubRecipeRow';
@@ -56,14 +57,16 @@ export default function ScaledLines({
   }
 
   return (
-    <>
-      {lines.map((line, index) => (
-        <View key={line.id}>
+    <WindowedRows
+      items={lines}
+      estimatedRowHeight={ROW_HEIGHT}
+      renderRow={(line, index) => (
+        <>
           {index > 0 && <Separator />}
           <LineHeading lines={lines} index={index} />
           {renderLine(line)}
-        </View>
-      ))}
-    </>
+        </>
+      )}
+    />
   );
 }

@@ -5,7 +5,7 @@ import { formatAmount, formatWeighedAmount } from '../../../domain/amounts';
 import type { Formula } from '../../../domain/recipes/graph';
 import { calculateLineTotals } from '../../../domain/recipes/totals';
 import ScaledAmount from './ScaledAmount';
-import { useScale } from './ScaleProvider';
+import { useDisplayedScale } from './ScaleProvider';
 
 interface ScaledTotalsProps {
   formula: Formula;
@@ -14,11 +14,11 @@ interface ScaledTotalsProps {
 export default function ScaledTotals({
   formula,
 }: ScaledTotalsProps): ReactElement | null {
-  const { scale } = useScale();
-  if (!scale.ok) {
+  const scale = useDisplayedScale();
+  if (!scale) {
     return null;
   }
-  const { factor, quantity } = scale.value;
+  const { factor, quantity } = scale;
   const { outputQty, outputUnit } = formula.recipe;
   const { grams, otherAmounts } = calculateLineTotals(formula.lines);
   const otherText = otherAmounts

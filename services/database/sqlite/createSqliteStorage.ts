@@ -59,11 +59,11 @@ export function createSqliteStorage({
       }
     },
 
-    async recover(snapshot) {
+    async recover(snapshot, reportProgress) {
       const registry = await openRegistry(baseName);
       const suffix = `-${createId()}`;
       const repository = await openRepository(suffix);
-      await repository.replaceAll(snapshot);
+      await repository.replaceAll(snapshot, reportProgress);
       await registry.localStorage.set(SUFFIX_KEY, suffix);
     },
   };
