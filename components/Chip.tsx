@@ -27,11 +27,7 @@ export default function Chip({
         isSelected ? 'border-strong bg-strong' : 'border-divider bg-card',
       )}
     >
-      <Typography
-        variant="label"
-        color={isSelected ? 'inverse' : 'plain'}
-        className="max-w-full"
-      >
+      <Typography variant="label" color={isSelected ? 'inverse' : 'plain'}>
         {label}
       </Typography>
     </Pressable>

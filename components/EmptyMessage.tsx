@@ -20,14 +20,10 @@ export default function EmptyMessage({
   return (
     <View className="items-center gap-3 px-3 py-10">
       <IconTile icon={icon} isLarge />
-      <Typography
-        variant="title"
-        role="heading"
-        className="mt-2 max-w-full text-center"
-      >
+      <Typography variant="title" role="heading" className="mt-2 text-center">
         {title}
       </Typography>
-      <Typography color="muted" className="w-full max-w-sm text-center">
+      <Typography color="muted" className="text-center">
         {message}
       </Typography>
       <View className="mt-3 w-full max-w-xs gap-2">{children}</View>

@@ -32,11 +32,7 @@ export default function Screen({
       <View className="min-h-16 flex-row items-center gap-1 px-2 py-2">
         <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />
         <View className="flex-1 flex-row flex-wrap items-center justify-end">
-          <Typography
-            variant="title"
-            role="heading"
-            className="max-w-full grow"
-          >
+          <Typography variant="title" role="heading" className="grow">
             {title}
           </Typography>
           {actions}

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,7 +32,12 @@ export default function ScreenFrame({
       >
         <View className="flex-1">
           {children}
-          <ToastOutlet className="absolute bottom-3 left-5 right-5" />
+          <ToastOutlet
+            className={clsx(
+              'absolute left-5 right-5',
+              footer ? 'bottom-3' : 'bottom-20',
+            )}
+          />
         </View>
         {footer ? (
           <View className="gap-2 border-t border-divider px-5 py-3">

@@ -8,6 +8,7 @@ import { ScrollView, View } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { ScrollContext } from '../contexts/ScrollContext';
 import { usePalette } from '../hooks/usePalette';
+import { useToast } from '../hooks/useServices';
 import { CARD_RADIUS, MAX_CONTENT_WIDTH } from '../theme/layout';
 import ToastOutlet from './ToastOutlet';
 import Typography from './Typography';
@@ -31,9 +32,12 @@ export default function Sheet({
 }: SheetProps): ReactElement {
   const sheetRef = useRef<ActionSheetRef>(null);
   const palette = usePalette();
+  const { setToast } = useToast();
   useEffect(() => {
+    // An earlier toast would otherwise move into the sheet and read as part of it.
+    setToast(null);
     sheetRef.current?.show();
-  }, []);
+  }, [setToast]);
 
   return (
     <ActionSheet

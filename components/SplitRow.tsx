@@ -28,7 +28,7 @@ export default function SplitRow({
             <Typography
               variant={valueVariant}
               color={valueColor}
-              className="max-w-full text-right"
+              className="text-right"
             >
               {value}
             </Typography>

@@ -21,10 +21,10 @@ export default function ToastOutlet({
 }: ToastOutletProps): ReactElement | null {
   const outletId = useId();
   const { registerOutlet, setToast } = useToast();
-  const { toast, activeOutletId } = useContext(ToastStateContext);
+  const toast = useContext(ToastStateContext);
   useEffect(() => registerOutlet(outletId), [registerOutlet, outletId]);
 
-  if (!toast || activeOutletId !== outletId) {
+  if (toast?.activeOutletId !== outletId) {
     return null;
   }
   const { message, action } = toast;

@@ -72,6 +72,7 @@ export default function Typography({
   return (
     <Text
       className={clsx(
+        'min-w-0 max-w-full',
         style.className,
         TEXT_CLASSES[color ?? style.color],
         className,

@@ -92,9 +92,9 @@ export default function WindowedRows<T extends { id: string }>({
     return (
       <View
         key={id}
-        // A screen that is covered by another reports a height of 0.
+
         onLayout={({ nativeEvent: { layout } }) =>
-          layout.height > 0 && rowHeights.set(id, layout.height)
+          rowHeights.set(id, layout.height)
         }
         onStartShouldSetResponderCapture={() => {
           touchedIds.add(id);

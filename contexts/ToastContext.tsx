@@ -8,7 +8,8 @@ import {
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-const TOAST_DURATION_MS = 5000;
+const TOAST_DURATION_MS = 4000;
+const ACTION_TOAST_DURATION_MS = 7000;
 
 export interface Toast {
   message: string;
@@ -21,15 +22,14 @@ export interface ToastControls {
   registerOutlet: (outletId: string) => () => void;
 }
 
-interface ToastState {
-  toast: Toast | null;
+interface ToastState extends Toast {
   /** The outlet mounted last: that of the top screen or the open sheet. */
   activeOutletId?: string;
 }
 
 export const ToastControlsContext = createContext<ToastControls | null>(null);
 ToastControlsContext.displayName = 'ToastControlsContext';
-export const ToastStateContext = createContext<ToastState>({ toast: null });
+export const ToastStateContext = createContext<ToastState | null>(null);
 
 export default function ToastProvider({
   children,
@@ -42,7 +42,10 @@ export default function ToastProvider({
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -59,7 +62,9 @@ export default function ToastProvider({
 
   return (
     <ToastControlsContext value={controls}>
-      <ToastStateContext value={{ toast, activeOutletId: outletIds.at(-1) }}>
+      <ToastStateContext
+        value={toast && { ...toast, activeOutletId: outletIds.at(-1) }}
+      >
         {children}
       </ToastStateContext>
     </ToastControlsContext>

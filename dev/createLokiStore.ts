@@ -7,15 +7,23 @@ import type { Store } from '../services/database/store';
 import { toClauses } from '../services/database/toClauses';
 import { createRowComparator } from './createRowComparator';
 
+function sortAndLimit<R>(rows: R[], query: Query<R>): R[] {
+  const compareRows = createRowComparator(query);
+  if (query.limit === 1 && rows.length > 0) {
+    return [
+      rows.reduce((first, row) => (compareRows(row, first) < 0 ? row : first)),
+    ];
+  }
+  return rows.sort(compareRows).slice(0, query.limit);
+}
+
 /** Loki's own sort converts each string to a number first, which is slow and differs from SQLite. */
 function toLokiClauses<R>(query: Query<R>): Q.Clause[] {
   return [
     ...toClauses(query).filter(
       ({ type }) => type !== 'sortBy' && type !== 'take',
     ),
-    Q.unsafeLokiTransform(rows =>
-      rows.sort(createRowComparator(query)).slice(0, query.limit),
-    ),
+    Q.unsafeLokiTransform(rows => sortAndLimit(rows, query)),
   ];
 }
 

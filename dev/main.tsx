@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import App from '../App';
 import { browserDevice } from './browserDevice';
 import { createBrowserStorage } from './createBrowserStorage';
+import { labelSheetDialogs } from './labelSheetDialogs';
 
 const container = document.getElementById('root');
 if (!container) {
@@ -14,4 +15,5 @@ const storage = createBrowserStorage(
   new URLSearchParams(window.location.search).has('sample'),
 );
 
+labelSheetDialogs();
 createRoot(container).render(<App storage={storage} device={browserDevice} />);

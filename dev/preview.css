@@ -35,3 +35,9 @@ textarea:focus-visible {
 div:has(> input:focus-visible, > textarea:focus-visible) {
   border-color: var(--color-brand);
 }
+
+/* A covered screen keeps its layout, as on a phone. At zero height, a list would mount every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { createSearch } from '../domain/names';
 
-interface NameSearch<T> {
+export interface NameSearch<T> {
   query: string;
   setQuery: (query: string) => void;
   matches: T[];

@@ -6,12 +6,10 @@ import FieldButton from './FieldButton';
 import FieldFrame from './FieldFrame';
 
 interface DayFieldProps extends DayChoiceProps {
-  placeholder?: string;
   error?: string;
 }
 
 export default function DayField({
-  placeholder = 'Any date',
   error,
   ...pickerProps
 }: DayFieldProps): ReactElement {
@@ -22,15 +20,15 @@ export default function DayField({
       <FieldButton
         label={label}
         text={value && formatDay(value, 'date')}
-        placeholder={placeholder}
+        placeholder="Any date"
         error={error}
         icon={Calendar}
-        isExpanded={isOpen}
         onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <DayPicker {...pickerProps} onClose={() => setIsOpen(false)} />
-      )}
+      >
+        {isOpen && (
+          <DayPicker {...pickerProps} onClose={() => setIsOpen(false)} />
+        )}
+      </FieldButton>
     </FieldFrame>
   );
 }

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
-import { Keyboard, Pressable } from 'react-native';
+import { useId, type ReactElement } from 'react';
+import { Keyboard, Pressable, View } from 'react-native';
 import Icon from '../Icon';
 import Typography from '../Typography';
 import { getFieldClasses } from './fieldClasses';
@@ -12,7 +12,8 @@ interface FieldButtonProps {
   placeholder?: string;
   error?: string;
   icon: LucideIcon;
-  isExpanded: boolean;
+  /** The picker, while it is open. */
+  children: ReactElement | false;
   onPress: () => void;
 }
 
@@ -23,28 +24,33 @@ export default function FieldButton({
   placeholder,
   error,
   icon,
-  isExpanded,
   onPress,
+  children,
 }: FieldButtonProps): ReactElement {
+  const pickerId = useId();
   return (
-    <Pressable
-      role="combobox"
-      aria-label={label}
-      aria-expanded={isExpanded}
-      accessibilityValue={{ text: text ?? placeholder }}
-      onPress={() => {
-        Keyboard.dismiss();
-        onPress();
-      }}
-      className={clsx(
-        'flex-row items-center gap-1 py-2 pl-3.5 pr-2.5 active:opacity-70',
-        getFieldClasses(error),
-      )}
-    >
-      <Typography color={text ? 'strong' : 'muted'} className="flex-1">
-        {text ?? placeholder}
-      </Typography>
-      <Icon icon={icon} color="muted" size={20} />
-    </Pressable>
+    <>
+      <Pressable
+        role="combobox"
+        aria-label={label}
+        aria-expanded={Boolean(children)}
+        aria-controls={pickerId}
+        accessibilityValue={{ text: text ?? placeholder }}
+        onPress={() => {
+          Keyboard.dismiss();
+          onPress();
+        }}
+        className={clsx(
+          'flex-row items-center gap-1 py-2 pl-3.5 pr-2.5 active:opacity-70',
+          getFieldClasses(error),
+        )}
+      >
+        <Typography color={text ? 'strong' : 'muted'} className="flex-1">
+          {text ?? placeholder}
+        </Typography>
+        <Icon icon={icon} color="muted" size={20} />
+      </Pressable>
+      {children && <View id={pickerId}>{children}</View>}
+    </>
   );
 }

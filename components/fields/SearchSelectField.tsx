@@ -31,12 +31,12 @@ export default function SearchSelectField({
         placeholder={placeholder}
         error={error}
         icon={ChevronsUpDown}
-        isExpanded={isOpen}
         onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <SearchOptionList {...listProps} onClose={() => setIsOpen(false)} />
-      )}
+      >
+        {isOpen && (
+          <SearchOptionList {...listProps} onClose={() => setIsOpen(false)} />
+        )}
+      </FieldButton>
     </FieldFrame>
   );
 }

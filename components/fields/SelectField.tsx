@@ -22,18 +22,18 @@ export default function SelectField<T extends string>({
         placeholder="Choose"
         error={error}
         icon={ChevronDown}
-        isExpanded={isOpen}
         onPress={() => setIsOpen(!isOpen)}
-      />
-      {isOpen && (
-        <OptionList
-          label={label}
-          options={options}
-          value={value}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      >
+        {isOpen && (
+          <OptionList
+            label={label}
+            options={options}
+            value={value}
+            onChange={onChange}
+            onClose={() => setIsOpen(false)}
+          />
+        )}
+      </FieldButton>
     </FieldFrame>
   );
 }

@@ -56,13 +56,11 @@ export default function TextField({
           {...inputProps}
         />
         {suffix ? (
-          <Typography
-            variant="caption"
-            numberOfLines={1}
-            className="max-w-[45%] pr-3.5"
-          >
-            {suffix}
-          </Typography>
+          <View className="max-w-[50%] pr-3.5">
+            <Typography variant="caption" numberOfLines={1}>
+              {suffix}
+            </Typography>
+          </View>
         ) : null}
       </View>
     </FieldFrame>

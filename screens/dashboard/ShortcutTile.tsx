@@ -31,7 +31,7 @@ export default function ShortcutTile({
     >
       <Card className="grow items-center gap-1.5 px-1 py-3">
         <IconTile icon={icon} tone={tone} />
-        <Typography variant="label" className="my-auto max-w-full text-center">
+        <Typography variant="label" className="my-auto text-center">
           {label}
         </Typography>
       </Card>

@@ -36,7 +36,7 @@ export default function StockCard({
           onPress={() => setDirection('remove')}
         />
         <View className="flex-1 items-center">
-          <Typography variant="figure" className="max-w-full text-center">
+          <Typography variant="figure" className="text-center">
             {formatAmount(ingredient.stockQty, ingredient.unit)}
           </Typography>
           {isLowStock(ingredient) ? (

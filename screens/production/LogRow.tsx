@@ -22,7 +22,7 @@ function LogRow({ log, dayLabel }: LogRowProps): ReactElement {
       value={formatQuantity(log.quantity)}
       badge={
         log.yieldLabel !== '' && (
-          <Typography variant="caption" className="max-w-full text-right">
+          <Typography variant="caption" className="text-right">
             {log.yieldLabel}
           </Typography>
         )

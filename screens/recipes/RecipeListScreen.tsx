@@ -1,15 +1,10 @@
 import { useCallback, type ReactElement } from 'react';
-import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
-import SearchField from '../../components/fields/SearchField';
 import FloatingActionButton from '../../components/FloatingActionButton';
 import ListRow from '../../components/ListRow';
-import NoMatchesMessage from '../../components/NoMatchesMessage';
 import Screen from '../../components/Screen';
-import Separator from '../../components/Separator';
-import VirtualList from '../../components/VirtualList';
+import SearchableList from '../../components/SearchableList';
 import { formatServings } from '../../domain/amounts';
-import { getId } from '../../domain/collections';
 import { readRecipes } from '../../domain/recipes/queries';
 import type { Recipe } from '../../domain/recipes/records';
 import { formatCount, joinDetails } from '../../domain/text';
@@ -22,7 +17,7 @@ export default function RecipeListScreen({
   navigation,
 }: RouteProps<'RecipeList'>): ReactElement {
   const recipes = useLiveQuery(readRecipes);
-  const { query, setQuery, matches } = useNameSearch(recipes);
+  const search = useNameSearch(recipes);
 
   const renderRecipe = useCallback(
     ({ item }: { item: Recipe }) => (
@@ -61,24 +56,11 @@ export default function RecipeListScreen({
         />
       }
     >
-      <View className="px-5 pb-1">
-        <SearchField
-          label="Search recipes"
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
-      {matches.length === 0 ? (
-        <NoMatchesMessage onClear={() => setQuery('')} />
-      ) : (
-        <VirtualList
-          data={matches}
-          resetKey={query}
-          keyExtractor={getId}
-          renderItem={renderRecipe}
-          ItemSeparatorComponent={Separator}
-        />
-      )}
+      <SearchableList
+        searchLabel="Search recipes"
+        search={search}
+        renderItem={renderRecipe}
+      />
       <FloatingActionButton
         label="New recipe"
         onPress={() => navigation.navigate('RecipeEdit')}

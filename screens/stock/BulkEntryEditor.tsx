@@ -6,15 +6,10 @@ import {
   useState,
   type ReactElement,
 } from 'react';
-import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
-import SearchField from '../../components/fields/SearchField';
-import NoMatchesMessage from '../../components/NoMatchesMessage';
 import Screen from '../../components/Screen';
-import Separator from '../../components/Separator';
 import Typography from '../../components/Typography';
-import VirtualList from '../../components/VirtualList';
-import { getId } from '../../domain/collections';
+import SearchableList from '../../components/SearchableList';
 import type { Ingredient } from '../../domain/ingredients/records';
 import type { Result } from '../../domain/result';
 import {
@@ -60,7 +55,7 @@ export default function BulkEntryEditor({
     () => sortForEntry(ingredients, kind, initialEntries),
     [ingredients, kind, initialEntries],
   );
-  const { query, setQuery, matches } = useNameSearch(sortedIngredients);
+  const search = useNameSearch(sortedIngredients);
   const isSaving = useRef(false);
 
   const deferredEntries = useDeferredValue(entries);
@@ -96,7 +91,7 @@ export default function BulkEntryEditor({
       ({ id }) => id in result.fieldErrors,
     );
     if (invalidIngredient) {
-      setQuery(invalidIngredient.name);
+      search.setQuery(invalidIngredient.name);
       setToast({ message: `Not saved. Check ${invalidIngredient.name}` });
     }
   }
@@ -130,24 +125,11 @@ export default function BulkEntryEditor({
         </>
       }
     >
-      <View className="px-5 pb-1">
-        <SearchField
-          label="Search ingredients"
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
-      {matches.length === 0 ? (
-        <NoMatchesMessage onClear={() => setQuery('')} />
-      ) : (
-        <VirtualList
-          data={matches}
-          resetKey={query}
-          keyExtractor={getId}
-          renderItem={renderRow}
-          ItemSeparatorComponent={Separator}
-        />
-      )}
+      <SearchableList
+        searchLabel="Search ingredients"
+        search={search}
+        renderItem={renderRow}
+      />
     </Screen>
   );
 }

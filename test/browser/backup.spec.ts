@@ -20,7 +20,6 @@ function readRows(path: string) {
 
 test('back up, delete all and restore gives identical rows', async ({
   app,
-  page,
 }) => {
   await app.openApp('/?sample');
   const backupPath = await downloadBackup(app);
@@ -29,9 +28,7 @@ test('back up, delete all and restore gives identical rows', async ({
   await app.tapButtons('Delete everything');
   await expect(app.getText('No batches logged')).toBeVisible();
 
-  const fileChooser = page.waitForEvent('filechooser');
-  await app.tapButtons('Settings', 'Restore');
-  await (await fileChooser).setFiles(backupPath);
+  await app.pickBackup(backupPath);
   await expect(app.getText(/^16 ingredients, 9 recipes/)).toBeVisible();
   await app.tapButtons('Replace everything');
   await expect(app.getText('Backup restored')).toBeVisible();

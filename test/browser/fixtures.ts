@@ -1,6 +1,7 @@
 import {
   test as base,
   expect,
+  type FileChooser,
   type Locator,
   type Page,
 } from '@playwright/test';
@@ -70,6 +71,14 @@ export class AppDriver {
   async selectOption(label: string, option: Name, scope?: Locator) {
     await this.tapControl('combobox', label, scope);
     await this.tapButtons(option);
+  }
+
+  /** Goes from the Dashboard to the sheet that confirms a restore of `file`. */
+  async pickBackup(file: Parameters<FileChooser['setFiles']>[0]) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.tapButtons('Settings', 'Restore');
+    await (await fileChooser).setFiles(file);
+    await expect(this.getText('Restore this backup?')).toBeVisible();
   }
 
   async addRecipeLine(option: Name, quantity: string) {

@@ -21,11 +21,11 @@ export default function ScaledAmount({
   const qty = scale ? baseQty * scale.factor : null;
   return (
     <>
-      <Typography variant="amount" className="max-w-full text-right">
+      <Typography variant="amount" className="text-right">
         {qty === null ? '–' : formatAmount(qty, unit)}
       </Typography>
       {qty !== null && isDisplayLossy(qty, unit) && (
-        <Typography variant="caption" className="max-w-full">
+        <Typography variant="caption">
           {formatWeighedAmount(qty, unit)}
         </Typography>
       )}
