@@ -13,7 +13,11 @@ const SPELLINGS: [qty: number, unit: Unit, words: string][] = [
   [100, 'ml', 'dl decilitre decilitres deciliter deciliters'],
   [1, 'l', 'l lt ltr ltrs litre litres liter liters litro litros litri'],
   [1, 'unit', 'unit units each ea pc pcs pce piece pieces item items count ct'],
-  [1, 'unit', 'stk stuck stuks unite unites unidad unidades pz'],
+  [
+    1,
+    'unit',
+    'stk stuck stück stuks pièce pièces unite unites unidad unidades pz',
+  ],
   [12, 'unit', 'dozen doz dz'],
 ];
 
@@ -42,7 +46,7 @@ export function multiplyAmount({ qty, unit }: Amount, factor: number): Amount {
 export const SUPPORTED_UNIT = [...AMOUNTS_BY_WORD.keys()].join('|');
 
 export const CONTAINER =
-  '(?:can|tin|jar|pack|packet|package|pkg|pkt|pck|päckchen|sachet|envelope|bag|sack|bottle|carton|tub|pot|punnet|block|bar|tube|tray|case|container|bucket|drum)s?|(?:box|glass|pouch)(?:es)?';
+  '(?:can|tin|jar|pack|packet|package|pkg|pkt|pck|päckchen|sachet|envelope|bag|sack|bottle|carton|tub|pot|punnet|block|bar|tube|tray|case|container|bucket|drum|btl|ctn|sac|paquet|boîte|bouteille|beutel|packung|karton)s?|(?:box|glass|pouch)(?:es)?';
 
 /** Measures that are recognized in order to be flagged; they are never converted. */
 export const UNSUPPORTED_UNIT = [
@@ -51,5 +55,6 @@ export const UNSUPPORTED_UNIT = [
   '(?:tea|table|dessert)? ?spoon(?:ful)?s?|(?:tsp|tbsp|tbl|tblsp|tb|dsp|dstsp)s?|c|t',
   '(?:pinch|dash|splash|bunch|inch)(?:es)?|(?:handful|knob|drop|part)s?|cm|mm',
   'el|tl|msp|prisen?|tassen?|becher|cs|càs|càc|cuill[a-zèé]*|pincées?|cucharad[a-z]*|tazas?|cucchia[a-z]*|msk|tsk|krm|spsk|ss|ts',
+  '(?:ess|eß|tee)löffel|messerspitzen?|dosen?|bund|glas|schuss|spritzer|tropfen|handvoll|verres?|poignées?|gouttes?|(?:noix|noisette)(?= de beurre)',
   'würfel|(?:eet|thee)lepels?|colher(?:es)?|xícaras?|łyż[a-z]*|szklan[a-z]*',
 ].join('|');

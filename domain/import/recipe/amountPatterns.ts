@@ -12,7 +12,7 @@ export const APPROXIMATELY =
   '(?:(?:about|around|roughly|approx(?:imately)?|circa|ca|scant|generous)\\.? ?|[~≈] ?)';
 
 const UNIT_SIZE =
-  '(?:(?:heaped|heaping|level|rounded|scant|generous|good|small|medium|large|big|full|us|very|loosely|firmly|lightly|packed) ){0,2}';
+  '(?:(?:gestr(?:\\.|ichener?)|geh(?:\\.|äufter?)|(?:petit|grand|gross|bonn)e?s?|heaped|heaping|level|rounded|scant|generous|good|small|medium|large|big|full|us|very|loosely|firmly|lightly|packed) ){0,2}';
 export const UNIT = `(?:${SUPPORTED_UNIT}|${UNSUPPORTED_UNIT}|${CONTAINER})${WORD_END}`;
 
 /** "500g", "2-3 heaped tbsp", "2 x 400ml". */

@@ -47,6 +47,21 @@ const AMOUNT_REWRITES: Rewrite[] = [
   [/^\(?(optional)[:)] (.*)/i, '$2, $1'],
   // The size of an egg, not litres.
   [/^(\d+) L (?=[Ee]ggs?$|[Ee]ggs\b|Eier\b)/, '$1 large '],
+  // French spoons: "c. à soupe", "c.à.c", and "cc de", which is not cubic centimetres.
+  [
+    /(?<=[\d¼-¾] ?)(?:(?:c|cuill[a-zèé]*)\.? ?[àa][. ]{0,2}(?:soupe|café|thé|[sc])\.?(?= )|cc(?= d[e'’]))/i,
+    'spoon',
+  ],
+  // "Lightly packed ½ cup".
+  [
+    /^((?:(?:lightly|firmly|loosely) )?packed|heaped|heaping|level|rounded) ([\d¼-¾⅐-⅞].*)/i,
+    '$2 ($1)',
+  ],
+  // "1 cup (packed)/217 g" and "1 lb (500 g fish".
+  [new RegExp(`^(${AMOUNT}) ?(\\([^\\d()]*\\)) ?(/.*)`, 'i'), '$1$3 $2'],
+  [new RegExp(`^(${MEASURE} ?\\(${MEASURE})(?= [^)]*$)`, 'i'), '$1)'],
+  // "1lb and 5oz" is one measure.
+  [/(\d ?lbs?) and (?=[\d¼-¾]+ ?oz)/i, '$1 '],
   // "1 000 g".
   [/\b([1-9]\d?) (?=000\b|000[a-z])/gi, '$1'],
   // "1-1/2" and "1 and 1/2".

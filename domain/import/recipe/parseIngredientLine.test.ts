@@ -53,6 +53,28 @@ test.each([
   ['Butter, softened: 250 g', 250, 'g', 'Butter'],
   ['200 g soft, pitted dates', 200, 'g', 'soft, pitted dates'],
   ['50 g apricot, peach or plum jam', 50, 'g', 'apricot, peach or plum jam'],
+  ['55 g butter, unsalted, softened', 55, 'g', 'butter, unsalted'],
+  [
+    '400g milk, dark or white chocolate',
+    400,
+    'g',
+    'milk, dark or white chocolate',
+  ],
+  [
+    '90 g raisins, currants and figs, chopped',
+    90,
+    'g',
+    'raisins, currants and figs',
+  ],
+  ['90 g apples, peeled and cored', 90, 'g', 'apples'],
+  ['90 g walnuts, chopped finely or ground', 90, 'g', 'walnuts'],
+  ['15 g fresh or 7 g dried yeast', 15, 'g', 'fresh yeast'],
+  ['600g/1lb and 5oz flour', 600, 'g', 'flour'],
+  ['1 cup (packed)/7 oz/200 g sugar', 200, 'g', 'sugar'],
+  ['Firmly packed ½ cup (100 g) sugar', 100, 'g', 'sugar'],
+  ['1 cup (240 ml milk', 240, 'ml', 'milk'],
+  ['1 cup custard (page 12) 250 mL', 250, 'ml', 'custard'],
+  ['3 Stück Eier', 3, 'unit', 'Eier'],
   ['3 eggs', 3, 'unit', 'eggs'],
   ['Two large eggs', 2, 'unit', 'large eggs'],
   ['3 L eggs', 3, 'unit', 'large eggs'],
@@ -80,6 +102,15 @@ test.each([
   ['1 loosely packed cup mint', /Not a metric/],
   ['1 lb 8 oz apples', /Not a metric/],
   ['2 EL Zucker', /Not a metric/],
+  ['2 Esslöffel Zucker', /Not a metric/],
+  ['1 gestr. TL Salz', /Not a metric/],
+  ['1 Dose Kirschen', /Not a metric/],
+  ['1 verre de lait', /Not a metric/],
+  ['2 cc de vanille', /Not a metric/],
+  ['1kg500 farine', /unclear/],
+  ['Walnuts 40', /No unit/],
+  ['Eggs 500', /No unit/],
+  ['Eggs\t10\t100', /No unit/],
   ['a pinch of salt', /Not a metric/],
   ['1 tsp yeast dissolved in 50 ml', /Not a metric/],
   ['2 tbsp butter, cut into 4 pieces', /Not a metric/],
@@ -128,6 +159,10 @@ test.each([
 
 test('keeps the name of a flagged line', () => {
   expect(parseIngredientLine('2 tbsp of honey, warmed').name).toBe('honey');
+});
+
+test('leaves a French spoon out of the name', () => {
+  expect(parseIngredientLine('2 c. à soupe de sucre').name).toBe('sucre');
 });
 
 test('collects remarks after a comma and in brackets', () => {

@@ -63,9 +63,14 @@ const COUNT_LAST = new RegExp(
   'i',
 );
 
-/** Captures the name, its conversion and the remark of "butter (25 g), soft" or "salt 5 ml". */
+/** Captures the name, its conversion and the remark of "butter (25 g), soft". */
 const CONVERSION_AFTER_NAME = new RegExp(
-  `^((?:[^\\d¼-¾⅐-⅞]|\\d+ ?[%°])*?)(\\(${AMOUNT}(?:, ${MEASURE})?(?: each| total)?\\)|${MEASURE}$)(.*)`,
+  `^((?:[^\\d¼-¾⅐-⅞]|\\d+ ?[%°])*?)(\\(${AMOUNT}(?:, ${MEASURE})?(?: each| total)?\\))(.*)`,
+  'i',
+);
+/** The same captures for "salt 5 ml" and "stock (page 19) 250 ml". */
+const CONVERSION_AT_END = new RegExp(
+  `^((?:[^\\d¼-¾⅐-⅞(]|\\d+ ?[%°]|${NUMBER}-inch|\\([^()]*\\))*?)(${MEASURE})()$`,
   'i',
 );
 /** Introduces the amount of something else: "1 tsp yeast dissolved in 50 ml". */
@@ -88,13 +93,19 @@ const AMOUNT_IN_NAME =
 const FLOUR_GRADE = /(?:\b(?:type?|tipo|t|no\.?) ?\d+|\b0+|\d{3})$/i;
 /** A bare number beside one of these is a weight without its unit, not a count. */
 const UNCOUNTABLE =
-  /\b(?:flour|water|salt|sugar|yeast|butter|milk|oil|cream|honey|starter|levain|powder|soda|extract|syrup)$/i;
+  /\b(?:flour|water|salt|sugar|yeast|butter|milk|oil|cream|honey|starter|levain|powder|soda|extract|syrup|farine|sucre|beurre|lait|eau|sel|[a-z]*(?:mehl|zucker|milch|wasser|salz))$/i;
 /** Shows that a leading number is no count: "1 tightly packed cup", "½ in piece". */
 const MEASURE_WORD =
   /^in |\b(?:cup|(?:tea|table)?spoon|tb?sp|ounce|oz|lb|pint|pinch|handful)s?\b/i;
 const EGGS = /\b(?:eggs?|yolks?|eier|uova)\b/i;
 const PLURAL = /[^s]s$/i;
 const MAX_PLAUSIBLE_COUNT = 48;
+/** "Walnuts 40" is more often a weight than "40 walnuts" is. */
+const MAX_TRAILING_COUNT = 12;
+/** "1kg500", where the digits after the unit continue the amount. */
+const DIGITS_AFTER_UNIT = /^\d/;
+/** The next cell of a table row, when it holds only a number. */
+const NUMBER_CELL = new RegExp(`^: ${NUMBER}(?::|$)`);
 
 function parseCount(
   [countText, range]: [string, string | undefined],
@@ -127,8 +138,11 @@ const readAmountFirst: LineReader = (line, decimalMark) => {
   if (amountText === undefined) {
     return null;
   }
+  if (DIGITS_AFTER_UNIT.test(rest)) {
+    return { amount: fail(UNCLEAR_MESSAGE), rest: rest.replace(/^\d+/, '') };
+  }
   const [, name = '', conversion = '', remark] =
-    CONVERSION_AFTER_NAME.exec(rest) ?? [];
+    CONVERSION_AT_END.exec(rest) ?? CONVERSION_AFTER_NAME.exec(rest) ?? [];
   const isConverted =
     listMeasures(conversion).some(isMetric) &&
     listMeasures(amountText).length === 0 &&
@@ -205,11 +219,15 @@ const readCountLast: LineReader = (line, decimalMark) => {
     return null;
   }
   const { name } = splitName(nameText);
+  // Formulas list eggs by weight too, and "Eggs | 10 | 100" has two candidates.
+  const isLikelyWeight =
+    Number.parseFloat(countText) >
+      (EGGS.test(name) ? MAX_PLAUSIBLE_COUNT : MAX_TRAILING_COUNT) ||
+    NUMBER_CELL.test(remark ?? '');
   const isCounted =
     times !== undefined ||
-    countText === '1' ||
-    PLURAL.test(name) ||
-    EGGS.test(name);
+    (!isLikelyWeight &&
+      (countText === '1' || PLURAL.test(name) || EGGS.test(name)));
   return {
     amount: isCounted
       ? parseCount([countText, range], name, decimalMark)

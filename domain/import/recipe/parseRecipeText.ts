@@ -1,6 +1,12 @@
 import type { DecimalMark } from '../../numbers/parseNumber';
 import { fail } from '../../result';
 import { inferDecimalMark } from '../decimalMark';
+import {
+  applyColumnUnits,
+  isBakersFormula,
+  movePercentToRemark,
+  parseColumnUnits,
+} from './formulaTable';
 import { capitalize, removeMarkup } from './normalizeLine';
 import { isMetric, listMeasures } from './parseAmount';
 import {
@@ -30,23 +36,28 @@ interface LineContext {
   /** The next non-blank line without markup, or an empty string. */
   nextLine: string;
   decimalMark: DecimalMark | undefined;
+  /** The units in the header of the table that the line is a row of. */
+  columnUnits: string[];
+  isFormula: boolean;
 }
 
 /** A longer line is prose. The limit also bounds regular expression backtracking. */
 const MAX_LINE_LENGTH = 300;
 const STEP_MESSAGE = 'This may be a step. Enter its amount, or remove the line';
 const INGREDIENTS_HEADING =
-  /^(?:ingr[eé]dient(?:s|es|i)?|zutaten|(?:what )?you(?:['’]ll| will)? need|formula)(?::[^\d]*)?$/i;
+  /^(?:ingr[eé]dient(?:s|es|i)?|zutaten|(?:what )?you(?:['’]ll| will)? need|formula)(?: ?:[^\d]*)?$/i;
 const METHOD_HEADING =
-  /^(?:method|instructions|directions|preparation|procedure|steps|notes?|zubereitung)[:.]?$/i;
+  /^(?:method|instructions|directions|pr[eé]paration|procedure|steps|[eé]tapes|notes?|zubereitung|anleitung) ?[:.]?$/i;
 const SECTION_WORD =
   /^(?:(?:the|final|main|dry|wet) )?(?:dough|filling|topping|glaze|icing|frosting|pastry|batter|base|crust|poolish|biga|sponge|levain|soaker|pre-?ferment|streusel|crumble|ganache|garnish|decoration|ingredients)s?$/i;
 const SECTION_PHRASE =
-  /^(?:for (?!\d)|to (?:serve|finish|decorate|glaze|garnish)$)/i;
+  /^(?:for (?!\d)|pour l(?:a |es? |['’])|für d(?:en|ie|as) |to (?:serve|finish|decorate|glaze|garnish)$)/i;
 const METADATA = new RegExp(
-  `^(?:${YIELD_WORD}|https?:|(?:total|prep|hydration|ddt|oven(?!-)|step|source|calories|by|notes?|tips?)\\b|[a-z ]*\\b(?:time|(?:dough|piece|scaling|loaf) (?:weight|temp\\w*))\\b)`,
+  `^(?:${YIELD_WORD}|https?:|(?:total|prep|hydration|ddt|autolyse|oven(?!-)|step|source|calories|by|notes?|tips?)\\b|[a-z ]*\\b(?:time|(?:dough|piece|scaling|loaf) (?:weight|temp\\w*))\\b)`,
   'i',
 );
+const TIME_OR_TEMPERATURE =
+  /^[\d.,½ -]+(?:°|(?:min(?:ute)?s|min|minuten|hours?|hrs?|heures?|stunden?|degrees|grad)\b)/i;
 const INSTRUCTION =
   /^(?:add|bake|beat|bring|bulk|chill|combine|cook|cover|divide|fold|heat|knead|leave|let|melt|mix|place|pour|preheat|proof|prove|put|rest|roll|rub|scale|serve|shape|sift|stir|weigh|whisk)[ :]/i;
 const BULLET = /^(?:[-*] |[•·‣⁃\u2190-\u2bff])/;
@@ -74,7 +85,10 @@ function toTitle(line: string): LineContent {
 }
 
 function toHeading(line: string): LineContent {
-  const heading = line.replace(/^for the |:$/gi, '');
+  const heading = line.replace(
+    /^(?:for the |pour l(?:a |es? |['’])|für d(?:en|ie|as) )| ?:$/gi,
+    '',
+  );
   return {
     kind: 'heading',
     heading: capitalize(heading),
@@ -125,24 +139,31 @@ function classifyLine(text: string, context: LineContext): LineContent {
   if (recipeYield) {
     return { kind: 'yield', recipeYield };
   }
-  if (INGREDIENTS_HEADING.test(line)) {
+  if (INGREDIENTS_HEADING.test(line) || parseColumnUnits(line)) {
     return { kind: 'heading', heading: '' };
   }
   if (METHOD_HEADING.test(line)) {
     return { kind: 'methodHeading' };
   }
-  if (METADATA.test(line)) {
+  if (
+    METADATA.test(line) ||
+    (TIME_OR_TEMPERATURE.test(line) && !context.isAtTop)
+  ) {
     return { kind: 'note' };
   }
 
-  const ingredient = parseIngredientLine(text, context.decimalMark);
+  const row = applyColumnUnits(line, context.columnUnits);
+  const ingredient = parseIngredientLine(
+    context.isFormula ? movePercentToRemark(row) : row,
+    context.decimalMark,
+  );
   const { amount } = ingredient;
   const isWeighed = listMeasures(line).some(isMetric);
   const isListed = !context.isInMethod && (amount.ok || BULLET.test(text));
   if (SENTENCE.test(line) && !isListed) {
     return { kind: 'note' };
   }
-  if (INSTRUCTION.test(line)) {
+  if (INSTRUCTION.test(line) && !SECTION_PHRASE.test(line)) {
     // "Roll mix 500 g" is an ingredient, and "Scale at 900 g" is not.
     return isWeighed && !context.isInMethod && !line.endsWith('.')
       ? { kind: 'ingredient', ...ingredient, amount: fail(STEP_MESSAGE) }
@@ -185,9 +206,13 @@ export function parseRecipeText(recipeText: string): RecipeTextLine[] {
     ),
   );
 
+  const isFormula = isBakersFormula(entries.map(({ line }) => line));
+
+  let columnUnits: string[] = [];
   let isAtTop = true;
   let isInMethod = false;
-  return entries.map(({ index, text }, position) => {
+  return entries.map(({ index, text, line }, position) => {
+    columnUnits = parseColumnUnits(line) ?? columnUnits;
     const next = entries[position + 1];
     const content = classifyLine(text, {
       isAtTop,
@@ -196,6 +221,8 @@ export function parseRecipeText(recipeText: string): RecipeTextLine[] {
         entries[position - 1]?.index !== index - 1 && next?.index === index + 1,
       nextLine: next?.line ?? '',
       decimalMark,
+      columnUnits,
+      isFormula,
     });
     if (content.kind !== 'note' && content.kind !== 'yield') {
       isAtTop = false;

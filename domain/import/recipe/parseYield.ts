@@ -8,12 +8,14 @@ export interface RecipeYield {
 }
 
 /** Regular expression source. */
-export const YIELD_WORD = '(?:makes|serves|yields?|servings|portions)\\b';
+export const YIELD_WORD =
+  '(?:makes|serves|yields?|servings|portions|portionen|ergibt)\\b';
 const YIELD_PREFIX = new RegExp(
-  `^(?:this (?:recipe )?)?${YIELD_WORD}[ :=-]*${APPROXIMATELY}?`,
+  `^(?:(?:this (?:recipe )?)?${YIELD_WORD}|(?:ingrédients |zutaten )?(?:pour|für)(?= \\d))[ :=-]*${APPROXIMATELY}?`,
   'i',
 );
-const COUNT_OF_SERVINGS = /^(?:for )?(\d+) (servings?|portions?|people)$/i;
+const COUNT_OF_SERVINGS =
+  /^(?:for )?(\d+) (servings?|portions?|people|personnes|portionen)$/i;
 const COUNT_AND_LABEL = new RegExp(
   `^(${NUMBER})(${RANGE_SEPARATOR}${NUMBER})?( dozen)?(?: ?[x×](?![a-z]))?(.*)`,
   'i',
@@ -34,6 +36,6 @@ export function parseYield(text: string): RecipeYield | null {
   }
   return {
     servings: count.value * (dozen ? 12 : 1),
-    label: rest.replace(/ ?[(;].*|, .*|\.$/, '').trim(),
+    label: rest.replace(/ ?[(;].*|, .*|[.:]$/, '').trim(),
   };
 }

@@ -79,6 +79,8 @@ test.each([
   ['Makes 2 dozen biscuits', '24', 'biscuits'],
   ['8 servings', '8', ''],
   ['Scones (makes 9)', '9', ''],
+  ['Pour 8 personnes', '8', 'personnes'],
+  ['Zutaten für 2 Zöpfe:', '2', 'Zöpfe'],
   ['Serves 4-6', '', ''],
   ['Makes 23cm tart', '', ''],
 ])('reads the yield of %j', (line, yieldServings, yieldLabel) => {
@@ -122,6 +124,50 @@ test('reads a second list of ingredients after a method', () => {
     '? g Rum',
   ]);
 });
+
+test.each([
+  [
+    'French',
+    'Ingrédients :\nPour la pâte :\n500 g de farine\nPréparation :\nCuire 30 min',
+    ['# Pâte', '500 g Farine'],
+  ],
+  [
+    'German',
+    'Zutaten\nFür den Teig\n500 g Mehl\nZubereitung\n30 Minuten backen',
+    ['# Teig', '500 g Mehl'],
+  ],
+])('reads the headings of a %s recipe', (_, text, expected) => {
+  expect(summarizeLines(text)).toEqual(expected);
+});
+
+test("takes the unit of a table's numbers from its header", () => {
+  const text = 'Ingredient\t%\tWeight (g)\nWater\t68\t680\nRaisins\t4\t40';
+  expect(summarizeLines(text)).toEqual(['680 g Water', '40 g Raisins']);
+});
+
+test("leaves baker's percentages out of the names", () => {
+  const text =
+    '100% spelt 1 kg\nWater 75% 750g\n20 g salt 2%\nChocolate 70% 100 g 10%';
+  expect(summarizeLines(text)).toEqual([
+    '1 kg Spelt',
+    '750 g Water',
+    '20 g Salt',
+    '100 g Chocolate 70%',
+  ]);
+});
+
+test('keeps a percentage in a name outside a formula', () => {
+  expect(summarizeLines('200 g 70% chocolate\n3 eggs')[0]).toBe(
+    '200 g 70% chocolate',
+  );
+});
+
+test.each(['30 minutes', '12 hours in the fridge', '250 °C'])(
+  'moves %j to the notes',
+  line => {
+    expect(readDraft(`3 eggs\n${line}`).notes).toBe(line);
+  },
+);
 
 test('resolves an ambiguous number from the other lines', () => {
   expect(summarizeLines('1,250 kg rye flour\n0,5 l water')[0]).toBe(
