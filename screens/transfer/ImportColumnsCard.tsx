@@ -32,6 +32,7 @@ import {
   truncateText,
 } from '../../domain/text';
 import { UNITS } from '../../domain/units';
+import ImportQuantityChoice from './ImportQuantityChoice';
 import type { ImportPreview } from './useIngredientImport';
 
 const DEFAULT_UNIT_LABEL = 'Unit for rows without one';
@@ -47,7 +48,7 @@ function summarizeColumns(columns: SheetColumn[]): string {
     field ? FIELD_LABELS[field] : [],
   );
   const unusedCount = columns.filter(
-    ({ field, example }) => !field && example,
+    ({ field, example, isPackCount }) => !field && !isPackCount && example,
   ).length;
   return joinDetails(
     labels.join(', '),
@@ -66,6 +67,8 @@ export default function ImportColumnsCard({
     sheet.headerWidth === 0 ||
     !sheet.columns.some(({ field }) => field === 'name');
   const closeSheet = (): void => setOpenIndex(-1);
+  const setColumns = (columns: SheetColumn[]): void =>
+    onChangeRequest({ ...request, sheet: { ...sheet, columns } });
 
   function assignField(field: ImportField | 'none'): void {
     const columns = assignColumn(
@@ -74,7 +77,7 @@ export default function ImportColumnsCard({
       field === 'none' ? null : field,
     );
     closeSheet();
-    onChangeRequest({ ...request, sheet: { ...sheet, columns } });
+    setColumns(columns);
   }
 
   return (
@@ -95,7 +98,7 @@ export default function ImportColumnsCard({
       >
         <View>
           {sheet.columns.map(
-            ({ label, example, field }, index) =>
+            ({ label, example, field, isPackCount }, index) =>
               (field || example !== '') && (
                 <View key={index}>
                   <Separator />
@@ -104,8 +107,12 @@ export default function ImportColumnsCard({
                     caption={truncateText(example, MAX_NAME_LENGTH)}
                     badge={
                       <Badge
-                        label={ASSIGNMENT_LABELS[field ?? 'none']}
-                        tone={field ? 'brand' : 'neutral'}
+                        label={
+                          isPackCount
+                            ? 'Items in pack'
+                            : ASSIGNMENT_LABELS[field ?? 'none']
+                        }
+                        tone={field || isPackCount ? 'brand' : 'neutral'}
                       />
                     }
                     onPress={() => setOpenIndex(index)}
@@ -115,6 +122,7 @@ export default function ImportColumnsCard({
           )}
         </View>
       </Disclosure>
+      <ImportQuantityChoice columns={sheet.columns} onChange={setColumns} />
       {(defaultUnit !== null || rows.some(lacksUnit)) && (
         <FieldFrame label={DEFAULT_UNIT_LABEL}>
           <SegmentedControl

@@ -9,8 +9,13 @@ export interface SheetColumn extends HeaderMatch {
   label: string;
   /** The first value in the column. */
   example: string;
+  /** True for a column without a field that multiplies the pack size: 40 beside "250 g". */
+  isPackCount?: boolean;
 }
 
+const PACK_COUNT_HEADER =
+  /^(?:pack|(?:pack|case) (?:qty|quantity|size|count)|(?:qty|quantity|units) ?(?:per|\/) ?(?:pack|case))$/i;
+const ITEM_SIZE_HEADER = /^(?:size|(?:unit|item) (?:size|weight))$/i;
 const CONTAINER_NAME = new RegExp(`^(?:${CONTAINER})$`, 'i');
 
 /** Gives `field` to the column at `columnIndex`, taking it from any other column. */
@@ -21,7 +26,7 @@ export function assignColumn(
 ): SheetColumn[] {
   return columns.map((column, index) => {
     if (index === columnIndex) {
-      return { ...column, field };
+      return { ...column, field, isPackCount: false };
     }
     return column.field === field ? { ...column, field: null } : column;
   });
@@ -46,13 +51,44 @@ function assignNameColumn(columns: SheetColumn[]): SheetColumn[] {
     : assignColumn(columns, index, 'name');
 }
 
-/** On a price list, which has no stock figures, "Unit" may hold the pack: "25 kg" or "sack". */
-function relabelUnitColumn(labels: string[], examples: string[]): string[] {
+/** Without a header, a column of unit words is the only one that its values identify. */
+function assignUnitColumn(columns: SheetColumn[]): SheetColumn[] {
+  const index = columns.findIndex(({ example }) => findUnitAmount(example));
+  return assignColumn(columns, index, 'unit');
+}
+
+/** Wholesalers state a case in two columns, such as "Pack" 40 and "Size" 250 g. */
+function assignPackCountColumn(columns: SheetColumn[]): SheetColumn[] {
+  const countIndex = columns.findIndex(
+    ({ label, example }) =>
+      PACK_COUNT_HEADER.test(label) && /^\d+$/.test(example),
+  );
+  const sizeIndex = columns.findIndex(
+    ({ label, example }) => ITEM_SIZE_HEADER.test(label) && /^\d/.test(example),
+  );
+  if (countIndex < 0 || sizeIndex < 0) {
+    return columns;
+  }
+  return assignColumn(columns, sizeIndex, 'packQty').map((column, index) => ({
+    ...column,
+    isPackCount: index === countIndex,
+  }));
+}
+
+/** "Packaging" may hold the pack's size, and so may "Unit" on a price list, which has no stock figures. */
+function relabelPackColumns(labels: string[], examples: string[]): string[] {
   const fields = recognizeHeader(labels).map(match => match.field);
   const isPriceList =
     !fields.includes('stockQty') && !fields.includes('minQty');
   return labels.map((label, index) => {
     const example = examples[index] ?? '';
+    if (
+      fields[index] === 'packName' &&
+      /^\d/.test(example) &&
+      !fields.includes('packQty')
+    ) {
+      return FIELD_LABELS.packQty;
+    }
     if (!isPriceList || fields[index] !== 'unit') {
       return label;
     }
@@ -78,12 +114,15 @@ export function recognizeColumns(
   const examples = labels.map((_, index) =>
     toCellText(rows.find(row => hasContent(row.cells[index]))?.cells[index]),
   );
-  const matches = recognizeHeader(relabelUnitColumn(labels, examples));
-  return assignNameColumn(
+  const matches = recognizeHeader(relabelPackColumns(labels, examples));
+  const columns = assignNameColumn(
     matches.map((match, index) => ({
       ...match,
       label: labels[index] ?? '',
       example: examples[index] ?? '',
     })),
   );
+  return header.length === 0
+    ? assignUnitColumn(columns)
+    : assignPackCountColumn(columns);
 }

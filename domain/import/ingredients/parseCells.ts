@@ -4,6 +4,7 @@ import {
   type IngredientRole,
 } from '../../ingredients/records';
 import { toNameKey } from '../../names';
+import { removeFloatNoise } from '../../numbers/formatNumber';
 import { parseNonNegative } from '../../numbers/numberFields';
 import type { DecimalMark } from '../../numbers/parseNumber';
 import { fail, succeed, type Result } from '../../result';
@@ -16,9 +17,12 @@ export const CURRENCY =
   /(?:\b[a-z]{1,2})?\$|[£¥\u20a0-\u20c0]|(?<![a-z])(?:usd|eur|euros?|gbp|cad|aud|nzd|chf|sek|nok|dkk|pln|czk|inr|zar|mxn|brl|jpy|kr|rs|fr|zł|kč)(?![a-z])\.?/gi;
 
 const MAX_CELL_LENGTH = 60;
+const PER_PREFIX = /^\s*(?:per\b|\/)\s*/i;
+/** Wholesalers write six bottles of 2 l as "6/2 l". Captures the count and the size. */
+const SLASHED_CASE = /^(?!(?:1\/[248]|3\/4)(?![\d.,]))(\d+) ?\/ ?(\d.*)/;
 /** Captures the count, the number and the unit of "6 x 1.5 l bottles". */
 const QUANTITY = new RegExp(
-  `^(?:(?:${CONTAINER})(?: of)? (?=\\d))?(?:(\\d+) ?[x×*] ?)?(.*?) ?([a-zà-ÿ][a-zà-ÿ ().]*?)??(?: (?:${CONTAINER}))??(?: ?[x×*] ?(\\d+))?$`,
+  `^(?:(?:${CONTAINER})(?: (?:of|de|à))? (?=\\d))?(?:(\\d+) ?[x×*] ?)?(.*?) ?([a-zà-ÿ][a-zà-ÿ ().]*?)??(?: (?:${CONTAINER}))??(?: ?[x×*] ?(\\d+))?$`,
   'i',
 );
 
@@ -55,6 +59,14 @@ export function parseQuantityCell(
   );
 }
 
+/** Fails for a pack size that may be a fraction or a case of several items. */
+export function validatePackCell(text: string): Result<undefined> {
+  const [, count, size] = SLASHED_CASE.exec(text) ?? [];
+  return count === undefined
+    ? succeed(undefined)
+    : fail(`${text} can be read two ways. For a case, type ${count} x ${size}`);
+}
+
 function failUnit(unitText: string): Result<Amount> {
   return fail(
     unitText === ''
@@ -63,17 +75,15 @@ function failUnit(unitText: string): Result<Amount> {
   );
 }
 
-/** Parses "KG", "litres" or "each". */
+/** Parses "KG", "litres", "each" or "per kg". */
 export function parseUnitCell(text: string): Result<Amount> {
-  const unitAmount = findUnitAmount(text);
+  const unitAmount = findUnitAmount(text.replace(PER_PREFIX, ''));
   return unitAmount ? succeed(unitAmount) : failUnit(text);
 }
 
 /** Parses the amount that a price is quoted for: "kg", "per litre", "/100 g". */
 export function parsePriceUnitCell(text: string): Result<Amount> {
-  const unitText = text
-    .replace(CURRENCY, '')
-    .replace(/^\s*(?:per\b|\/)\s*/i, '');
+  const unitText = text.replace(CURRENCY, '').replace(PER_PREFIX, '');
   if (!/\d/.test(unitText)) {
     return parseUnitCell(unitText);
   }
@@ -95,11 +105,15 @@ export function splitPriceCell(text: string): [price: string, unit: string] {
   return index < 0 ? [text, ''] : [text.slice(0, index), text.slice(index)];
 }
 
-/** Parses "1.20", "£1.20", "1,20 €" or "12,-". */
+/** Parses "1.20", "£1.20", "1,20 €", "12,-" or "85p". */
 export function parseMoneyCell(
   text: string,
   decimalMark?: DecimalMark,
 ): Result<number> {
+  if (/\d ?p\s*$/.test(text) && !text.includes('£')) {
+    const pence = parseNonNegative(text.replace('p', ''), { decimalMark });
+    return pence.ok ? succeed(removeFloatNoise(pence.value / 100)) : pence;
+  }
   const numberText = text.replace(CURRENCY, '').replace(/[.,][-–]\s*$/, '');
   return parseNonNegative(numberText, { decimalMark });
 }

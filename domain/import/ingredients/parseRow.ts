@@ -1,5 +1,6 @@
 import type { Allergen } from '../../allergens';
 import type { Ingredient, IngredientRole } from '../../ingredients/records';
+import { formatUnambiguous } from '../../numbers/formatNumber';
 import type { DecimalMark } from '../../numbers/parseNumber';
 import { combineFields, failField, succeed, type Result } from '../../result';
 import { parseLabel, parseName } from '../../text';
@@ -14,6 +15,7 @@ import {
   parseRoleCell,
   parseUnitCell,
   splitPriceCell,
+  validatePackCell,
 } from './parseCells';
 
 /** What applies to every row of a sheet. */
@@ -74,6 +76,25 @@ function findRowUnitText(
   );
 }
 
+/** Fails for a stock of "4" beside a pack of "25 kg" when no cell or header gives the stock's unit. */
+function validateStockUnit(
+  fields: RowFields,
+  { stockQty, packQty }: Pick<ParsedRow, 'stockQty' | 'packQty'>,
+  { headerUnits }: SheetFormat,
+): Result<undefined> {
+  const text = fields.stockQty;
+  const statesUnit =
+    fields.unit || findStatedUnit([text, headerUnits.stockQty]);
+  const isPackOfOne = packQty?.qty === 1 && packQty.unit === stockQty?.unit;
+  if (!stockQty?.qty || !packQty || statesUnit || isPackOfOne) {
+    return succeed(undefined);
+  }
+  return failField(
+    'stockQty',
+    `${text} may count packs. Type ${text} x ${formatUnambiguous(packQty.qty)} ${packQty.unit} or ${text} ${stockQty.unit}`,
+  );
+}
+
 /** Parses each cell of a row. `stored` supplies the units that the row leaves out. */
 export function parseRow(
   fields: RowFields,
@@ -111,6 +132,7 @@ export function parseRow(
     );
   const parseMoney = (text: string): Result<number> =>
     parseMoneyCell(text, decimalMark);
+  const packValidation = validatePackCell(fields.packQty ?? '');
 
   const cells = combineFields<Omit<ParsedRow, 'unit'>>({
     name: parseName(fields.name ?? ''),
@@ -126,7 +148,9 @@ export function parseRow(
       omitUnitError(parsePriceUnitCell(priceUnitText)),
     ),
     packName: parseIfFilled(fields.packName, parseLabel),
-    packQty: parseQuantity(fields.packQty, packUnitText),
+    packQty: packValidation.ok
+      ? parseQuantity(fields.packQty, packUnitText)
+      : packValidation,
     packPrice: parseIfFilled(fields.packPrice, parseMoney),
     supplier: parseIfFilled(fields.supplier, parseLabel),
     role: parseIfFilled(fields.role, parseRoleCell),
@@ -135,6 +159,10 @@ export function parseRow(
   // A cell such as "5 lb" names the cause better than the missing row unit does.
   if (!cells.ok) {
     return cells;
+  }
+  const stockValidation = validateStockUnit(fields, cells.value, format);
+  if (!stockValidation.ok) {
+    return stockValidation;
   }
   return unitAmount.ok
     ? succeed({ ...cells.value, unit: unitAmount.value.unit })

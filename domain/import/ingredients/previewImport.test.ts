@@ -39,6 +39,19 @@ describe('a new ingredient', () => {
       'Product,Unit,Size,Price\nRye,sack,25 kg,30',
       { packName: 'sack', unitPrice: 1.2 },
     ],
+    [
+      'Name,Pack,Size,Unit,Case price\nButter,40,250,g,72',
+      { packQty: 10000, packUnit: 'g', packPrice: 72 },
+    ],
+    ['Name,Packaging,Price\nRye,25 kg,30', { packQty: 25, unitPrice: 1.2 }],
+    ['Nom;Conditionnement;Prix\nSeigle;Sac de 25 kg;30', { unitPrice: 1.2 }],
+    ['Name,Unit,Price\nSalt,per kg,85p', { unitPrice: 0.85, priceUnit: 'kg' }],
+    [
+      'Name,Quantity,Price\nButter,250 g,1.90',
+      { stockQty: 0, packQty: 250, packPrice: 1.9 },
+    ],
+    ['Name,Quantity,Price\nRye,25 kg,1.20', { stockQty: 25, unitPrice: 1.2 }],
+    ['Name,Pack size,Stock\nRye,25 kg,4 x 25 kg', { stockQty: 100 }],
     ['Name,Unit,Stock\nEggs,pcs,30', { unit: 'unit', stockQty: 30 }],
     [
       'Name,Unit,Stock,Price\nEggs,dozen,2,3',
@@ -143,6 +156,11 @@ describe('a problem row', () => {
       'Name,Stock\nBread flour,2 sacks',
       "Current stock: “sacks” can't be converted",
     ],
+    [
+      'Name,Pack size,Qty\nRye,25 kg,4',
+      'Current stock: 4 may count packs. Type 4 x 25 kg or 4 kg',
+    ],
+    ['Name,Pack size,Price\nOil,6/2 l,30', 'For a case, type 6 x 2 l'],
     ['Name,Unit,Stock\nRye,kg,-5', "Current stock: Can't be below 0"],
     ['Name,Unit,Stock\nRye,kg,lots', 'Current stock: Enter a number'],
     [

@@ -1,4 +1,5 @@
 import { toSearchKey } from '../../names';
+import { findBest } from '../table/table';
 import { CONTAINER, SUPPORTED_UNIT, UNSUPPORTED_UNIT } from '../unitWords';
 import { CURRENCY } from './parseCells';
 import type { ImportField } from './fields';
@@ -12,7 +13,7 @@ export interface HeaderMatch {
 /** `price` is a unit price or a pack price, depending on the other columns. */
 type HeaderKind = ImportField | 'price';
 
-const PACK = '(pack|package|case|bag|sack|box|carton|purchase|container)';
+const PACK = '(pack|package|case|bag|sack|box|carton|container)';
 const PRICE = '(price|cost|preis|prix|precio|prezzo|preco|prijs|pris|rate)';
 const QTY = '(qty|quantity|level|amount|count)';
 
@@ -32,24 +33,24 @@ const HEADER_SOURCES: [HeaderKind, string][] = [
   ],
   [
     'name',
-    'description|desc|bezeichnung|designation|descripcion|descrizione|omschrijving',
+    'description|desc|(artikel)?bezeichnung|libelle|designation|descripcion|descrizione|omschrijving',
   ],
   ['unit', '(stock|base|inventory|count) (unit|uom)'],
   [
     'unit',
-    'units?|uom|u m|units? of measure(ment)?|measure|einheit|unite|unidade?|unita|eenheid|enhet',
+    'units?|uom|u m|units? of measure(ment)?|measure|(mengen)?einheit|me|unite( de mesure)?|unidade?|unita|eenheid|enhet',
   ],
   [
     'stockQty',
-    `(${QTY} |current |opening |closing |stock )?((in )?stock|on hand|inventory)( ${QTY})?|soh|(lager)?bestand|existencias|giacenza|voorraad|estoque`,
+    `(${QTY} |units |current |closing |actual |available |stock )?((in )?stock|(on|in) hand|inventory)( (${QTY}|available|remaining|left|actuel))?|soh|(quantite|qte) en stock|(lager|ist )?bestand|existencias|giacenza|voorraad|estoque`,
   ],
   [
     'stockQty',
-    `(current |available )?${QTY}|available|balance|menge|quantite|cantidad|quantita|aantal`,
+    `(current |available )?${QTY}( (available|remaining|left))?|current|available|remaining|counted|balance|opening stock|menge|qte|quantite|cantidad|quantita|aantal`,
   ],
   [
     'minQty',
-    `(min|minimum|par|re ?order|safety|low)( stock)?( (${QTY}|point|at|threshold|alert))?`,
+    `(?!re ?order (qty|quantity|amount))(min|minimum|par|re ?order|safety|low)( safety)?( stock)?( (${QTY}|point|at|threshold|alert|warning|required|on hand))?`,
   ],
   [
     'minQty',
@@ -61,20 +62,24 @@ const HEADER_SOURCES: [HeaderKind, string][] = [
   ],
   [
     'unitPrice',
-    `(unit|each) ${PRICE}|${PRICE} (per unit|each|unitaire|unitario)|einzelpreis|stuckpreis`,
+    `(unit|each) ${PRICE}|${PRICE} (per unit|each|unitaire|unitario)|einzelpreis|stuckpreis|p u`,
   ],
   ['packPrice', `${PACK} ${PRICE}|${PRICE} (per )?${PACK}|gebindepreis`],
-  ['packUnit', `${PACK}( size)? (unit|uom)`],
+  ['packUnit', `(${PACK}|purchase)( size)? (unit|uom)`],
   ['packName', `${PACK} (name|type)|packaging`],
   [
     'packQty',
-    `${PACK} (size|weight|${QTY})|(${QTY}|units) per ${PACK}|gebinde(grosse)?|conditionnement`,
+    `(${PACK}|purchase) (size|weight|${QTY})|(${QTY}|units) per ${PACK}|gebinde(grosse)?|conditionnement`,
   ],
   ['packQty', 'pack|size|unit size|inhalt|formato'],
+  [
+    'packQty',
+    '(net |unit |item )?weight|volume|contents?|gewicht|poids( net)?',
+  ],
   ['price', `new ${PRICE}`],
   [
     'price',
-    `(net |list |current |trade |wholesale |buy |your |cost )?${PRICE}s?`,
+    `(net |list |current |trade |wholesale |buy |buying |purchase |supplier |last |latest |avg |average |your |cost |ek |einkaufs)?${PRICE}s?( (new|paid|d achat))?|ek`,
   ],
   [
     'supplier',
@@ -91,6 +96,9 @@ const HEADER_PATTERNS = HEADER_SOURCES.map(
 const MAX_HEADER_LENGTH = 60;
 const TAX_REMARK =
   /\b(?:ex|exc|excl|inc|incl)\.? (?:vat|gst|tax)\b|\b(?:ht|ttc|netto)\b/g;
+/** A price in these would be read as a hundred times too high. */
+const MINOR_CURRENCY = /\((?:p|pence|cents?)\b/i;
+const LESS_PREFERRED = /\b(?:old|previous|was|inc|incl|ttc)\b/i;
 const UNIT_SUFFIX = new RegExp(
   `(?:^|[ _(/[])\\s*(?:(?:per|in|pro|par|au|por)[ _])?((?:\\d+ ?)?(?:${SUPPORTED_UNIT}|${UNSUPPORTED_UNIT}|${CONTAINER}))[\\s()[\\]]*$`,
 );
@@ -110,7 +118,11 @@ function findRank(text: string): number {
 /** `rank` is the index of the pattern that `header` matches, or -1. */
 function matchHeader(header: string): { rank: number; unitText: string } {
   // "Item #" is an article number.
-  if (header.length > MAX_HEADER_LENGTH || header.endsWith('#')) {
+  if (
+    header.length > MAX_HEADER_LENGTH ||
+    header.endsWith('#') ||
+    MINOR_CURRENCY.test(header)
+  ) {
     return { rank: -1, unitText: '' };
   }
   const text = toSearchKey(header.replace(/([a-z]{2})([A-Z])/g, '$1 $2'))
@@ -136,6 +148,18 @@ function matchHeader(header: string): { rank: number; unitText: string } {
     : { rank: findRank('unit price'), unitText };
 }
 
+/** True for "Price" or "Cost", which do not say what they buy. */
+export function isPlainPriceHeader(header: string): boolean {
+  return HEADER_PATTERNS[matchHeader(header).rank]?.[0] === 'price';
+}
+
+/** Of headers that match one pattern, the highest wins: the later year, and the price before tax. */
+function getPreference(header: string): number {
+  return LESS_PREFERRED.test(header)
+    ? -1
+    : Number(/\b20\d\d\b/.exec(header)?.[0] ?? 0);
+}
+
 /** On a supplier's list, a price beside a pack size is the price of that pack. */
 function choosePriceField(
   kinds: ReadonlySet<HeaderKind>,
@@ -156,8 +180,13 @@ export function recognizeHeader(headers: readonly string[]): HeaderMatch[] {
   const matches = headers.map(matchHeader);
   const columnIndexes = new Map<HeaderKind, number>();
   HEADER_PATTERNS.forEach(([kind], rank) => {
-    const index = matches.findIndex(match => match.rank === rank);
-    if (index >= 0 && !columnIndexes.has(kind)) {
+    const index = findBest(
+      [...matches.keys()].filter(
+        candidate => matches[candidate]?.rank === rank,
+      ),
+      candidate => getPreference(headers[candidate] ?? ''),
+    );
+    if (index !== undefined && !columnIndexes.has(kind)) {
       columnIndexes.set(kind, index);
     }
   });

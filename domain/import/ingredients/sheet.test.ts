@@ -66,6 +66,25 @@ test.each(['utf8', 'latin1'])(
   },
 );
 
+test.each([
+  ['Jalape\xf1o', 'Jalapeño'],
+  ['\x8cufs', 'Œufs'],
+  ['Sm\xf8r', 'Smør'],
+  ['Polenta \xa34', 'Polenta £4'],
+  ['Polenta 4 \x80', 'Polenta 4 €'],
+])('decodes %j in a short Windows-1252 file', async (encoded, name) => {
+  const [fields] = await readFields(
+    Buffer.from(`Item,Price\n${encoded},2`, 'latin1'),
+  );
+  expect(fields.name).toBe(name);
+});
+
+test('without a header, finds the column of units', async () => {
+  expect(await readFields('Flour,25,kg')).toEqual([
+    { name: 'Flour', unit: 'kg' },
+  ]);
+});
+
 test('a workbook number is never ambiguous', async () => {
   const [fields] = await readFields(
     createWorkbook([

@@ -11,6 +11,7 @@ import { readTable } from '../table/readTable';
 import { hasContent, toCellText, type Table } from '../table/table';
 import { recognizeColumns, type SheetColumn } from './columns';
 import { NUMERIC_FIELDS, type ImportField, type RowFields } from './fields';
+import { resolveQuantityColumn } from './quantityColumn';
 import { scoreTable, splitTable, type SheetRow } from './splitTable';
 
 export interface IngredientSheet {
@@ -44,7 +45,7 @@ function toSheet(table: Table): Result<IngredientSheet> {
     );
   }
   return succeed({
-    columns: recognizeColumns(header, rows, width),
+    columns: resolveQuantityColumn(recognizeColumns(header, rows, width), rows),
     rows,
     headerWidth,
   });
@@ -71,6 +72,12 @@ export function getRowFields(
       fields[field] = isPlaceholder ? '' : unescapeFormula(text);
     }
   });
+  const packCount = toCellText(
+    cells[columns.findIndex(column => column.isPackCount)],
+  );
+  if (fields.packQty && packCount) {
+    fields.packQty = `${packCount} x ${fields.packQty}`;
+  }
   return fields;
 }
 
