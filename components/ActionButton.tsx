@@ -1,9 +1,9 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import type { TextColor } from '../theme/tones';
 import Icon from './Icon';
+import Touchable from './Touchable';
 import Typography from './Typography';
 
 const VARIANTS = {
@@ -33,11 +33,11 @@ export default function ActionButton({
 }: ActionButtonProps): ReactElement {
   const style = VARIANTS[variant];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx(
         'max-w-full flex-row items-center justify-center gap-2 rounded-full px-4 py-2 active:opacity-70',
         style.className,
@@ -53,6 +53,6 @@ export default function ActionButton({
       >
         {label}
       </Typography>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,9 +1,10 @@
 import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Icon from './Icon';
 import SplitRow from './SplitRow';
+import Touchable from './Touchable';
 import Typography from './Typography';
 
 interface CheckboxRowProps extends PropsWithChildren {
@@ -29,7 +30,7 @@ export default function CheckboxRow({
 }: CheckboxRowProps): ReactElement {
   const color = isLarge && isChecked ? 'muted' : 'strong';
   return (
-    <Pressable
+    <Touchable
       role="checkbox"
       aria-checked={isChecked}
       disabled={isReadOnly}
@@ -63,6 +64,6 @@ export default function CheckboxRow({
         {caption ? <Typography variant="caption">{caption}</Typography> : null}
         {children}
       </SplitRow>
-    </Pressable>
+    </Touchable>
   );
 }

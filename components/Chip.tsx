@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import Touchable from './Touchable';
 import Typography from './Typography';
 
 interface ChipProps {
@@ -17,11 +17,11 @@ export default function Chip({
   isSelected = false,
 }: ChipProps): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role={role}
       aria-label={label}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={onPress}
       className={clsx(
         'min-h-12 min-w-14 max-w-full items-center justify-center rounded-3xl border px-4 py-2 active:opacity-70',
         isSelected ? 'border-strong bg-strong' : 'border-divider bg-card',
@@ -30,6 +30,6 @@ export default function Chip({
       <Typography variant="label" color={isSelected ? 'inverse' : 'plain'}>
         {label}
       </Typography>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -4,7 +4,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { Keyboard } from 'react-native';
+
 import {
   ConfirmContext,
   type ConfirmRequest,
@@ -23,10 +23,10 @@ export default function ConfirmProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const [pending, setPending] = useState<PendingRequest | null>(null);
-  const requestConfirmation = useCallback<RequestConfirmation>(request => {
-    Keyboard.dismiss();
-    return new Promise(resolve => setPending({ ...request, resolve }));
-  }, []);
+  const requestConfirmation = useCallback<RequestConfirmation>(
+    request => new Promise(resolve => setPending({ ...request, resolve })),
+    [],
+  );
 
   function resolveRequest(isConfirmed: boolean): void {
     pending?.resolve(isConfirmed);

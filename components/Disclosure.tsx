@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Icon from './Icon';
+import Touchable from './Touchable';
 import Typography from './Typography';
 
 interface DisclosureProps extends PropsWithChildren {
@@ -25,7 +26,7 @@ export default function Disclosure({
   }
   return (
     <View className="gap-4">
-      <Pressable
+      <Touchable
         role="button"
         aria-label={label}
         aria-expanded={isExpanded}
@@ -42,7 +43,7 @@ export default function Disclosure({
           ) : null}
         </View>
         <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="brand" />
-      </Pressable>
+      </Touchable>
       {isExpanded && children}
     </View>
   );

@@ -1,9 +1,9 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { TONES, type Tone } from '../theme/tones';
 import Icon from './Icon';
+import Touchable from './Touchable';
 
 interface IconButtonProps {
   label: string;
@@ -12,6 +12,7 @@ interface IconButtonProps {
   /** Adds a tinted background. */
   tone?: Tone;
   disabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export default function IconButton({
@@ -20,13 +21,15 @@ export default function IconButton({
   onPress,
   tone,
   disabled = false,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      isRepeatable={isRepeatable}
+      onPress={onPress}
       className={clsx(
         'h-12 w-12 items-center justify-center rounded-full active:opacity-60',
         tone && TONES[tone].backgroundClass,
@@ -34,6 +37,6 @@ export default function IconButton({
       )}
     >
       <Icon icon={icon} color={tone ? TONES[tone].color : 'plain'} size={24} />
-    </Pressable>
+    </Touchable>
   );
 }

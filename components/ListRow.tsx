@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { TextColor, Tone } from '../theme/tones';
 import Icon from './Icon';
 import IconTile from './IconTile';
 import SplitRow from './SplitRow';
+import Touchable from './Touchable';
 import Typography from './Typography';
 
 interface ListRowProps extends PropsWithChildren {
@@ -49,13 +50,9 @@ export default function ListRow({
     </View>
   );
   const row = onPress ? (
-    <Pressable
-      role="button"
-      onPress={() => onPress()}
-      className="active:opacity-60"
-    >
+    <Touchable role="button" onPress={onPress} className="active:opacity-60">
       {content}
-    </Pressable>
+    </Touchable>
   ) : (
     content
   );

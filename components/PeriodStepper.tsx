@@ -1,8 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import IconButton from './IconButton';
+import Touchable from './Touchable';
 import Typography from './Typography';
 
 interface PeriodStepperProps {
@@ -44,19 +45,20 @@ export default function PeriodStepper({
       <IconButton
         label={`Previous ${periodName}`}
         icon={ChevronLeft}
+        isRepeatable
         tone="neutral"
         onPress={() => onStep(-1)}
       />
       <View className="flex-1">
         {onPressTitle ? (
-          <Pressable
+          <Touchable
             role="button"
             accessibilityHint="Choose a date"
             onPress={onPressTitle}
             className="active:opacity-60"
           >
             {heading}
-          </Pressable>
+          </Touchable>
         ) : (
           heading
         )}
@@ -64,6 +66,7 @@ export default function PeriodStepper({
       <IconButton
         label={`Next ${periodName}`}
         icon={ChevronRight}
+        isRepeatable
         tone="neutral"
         disabled={!hasNext}
         onPress={() => onStep(1)}

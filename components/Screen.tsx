@@ -30,7 +30,12 @@ export default function Screen({
   return (
     <ScreenFrame footer={footer}>
       <View className="min-h-16 flex-row items-center gap-1 px-2 py-2">
-        <IconButton label="Back" icon={ArrowLeft} onPress={goBack} />
+        <IconButton
+          label="Back"
+          icon={ArrowLeft}
+          isRepeatable
+          onPress={goBack}
+        />
         <View className="flex-1 flex-row flex-wrap items-center justify-end">
           <Typography variant="title" role="heading" className="grow">
             {title}

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type { ChoiceProps } from './options';
+import Touchable from './Touchable';
 import Typography from './Typography';
 
 export default function SegmentedControl<T extends string>({
@@ -19,11 +20,11 @@ export default function SegmentedControl<T extends string>({
       {options.map(option => {
         const isSelected = option.value === value;
         return (
-          <Pressable
+          <Touchable
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => !isSelected && onChange(option.value)}
             className={clsx(
               'min-h-12 min-w-12 max-w-full grow items-center justify-center rounded-3xl px-3 py-2 active:opacity-70',
               isSelected && 'bg-strong',
@@ -35,7 +36,7 @@ export default function SegmentedControl<T extends string>({
             >
               {option.label}
             </Typography>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>

@@ -4,14 +4,22 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  View,
+  type GestureResponderEvent,
+} from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
 import { ScrollContext } from '../contexts/ScrollContext';
 import { usePalette } from '../hooks/usePalette';
 import { useToast } from '../hooks/useServices';
 import { CARD_RADIUS, MAX_CONTENT_WIDTH } from '../theme/layout';
+import { isDoubleTap } from './isDoubleTap';
 import ToastOutlet from './ToastOutlet';
 import Typography from './Typography';
+
+const KEYBOARD_HIDE_MS = 300;
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -19,6 +27,7 @@ interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Called once the native modal is on screen and its fields can take focus. */
   onOpen?: () => void;
+  /** If false, as with unsaved input, only the sheet's own buttons close it. */
   isDismissible?: boolean;
 }
 
@@ -33,22 +42,44 @@ export default function Sheet({
   const sheetRef = useRef<ActionSheetRef>(null);
   const palette = usePalette();
   const { setToast } = useToast();
+
   useEffect(() => {
     // An earlier toast would otherwise move into the sheet and read as part of it.
     setToast(null);
-    sheetRef.current?.show();
+    if (!Keyboard.isVisible()) {
+      sheetRef.current?.show();
+      return;
+    }
+    // The library avoids only a keyboard that opens after it has mounted.
+    Keyboard.dismiss();
+    const timer = setTimeout(() => sheetRef.current?.show(), KEYBOARD_HIDE_MS);
+    return () => clearTimeout(timer);
   }, [setToast]);
+
+  function handleBackdropPress(event: GestureResponderEvent): void {
+    if (isDoubleTap(event)) {
+      return;
+    }
+    Keyboard.dismiss();
+    if (isDismissible) {
+      sheetRef.current?.hide();
+    }
+  }
 
   return (
     <ActionSheet
       ref={sheetRef}
       onClose={() => onClose()}
       onOpen={onOpen}
-      closable={isDismissible}
+      closeOnPressBack={isDismissible}
       drawUnderStatusBar={false}
       disableElevation
       defaultOverlayOpacity={0.5}
-      backdropProps={{ role: 'button', 'aria-label': 'Dismiss' }}
+      backdropProps={{
+        role: 'button',
+        'aria-label': 'Dismiss',
+        onPress: handleBackdropPress,
+      }}
       containerStyle={{
         backgroundColor: palette.card,
         borderTopLeftRadius: CARD_RADIUS,

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import Touchable from './Touchable';
 import Typography from './Typography';
 
 interface SwitchRowProps {
@@ -18,7 +19,7 @@ export default function SwitchRow({
   onChange,
 }: SwitchRowProps): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
@@ -38,6 +39,6 @@ export default function SwitchRow({
       >
         <View className="h-6 w-6 rounded-full bg-card" />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,8 +1,9 @@
 import { useContext, useEffect, useId, type ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ToastStateContext } from '../contexts/ToastContext';
 import { useToast } from '../hooks/useServices';
 import { sharedStyles } from '../theme/layout';
+import Touchable from './Touchable';
 import Typography from './Typography';
 
 const styles = StyleSheet.create({
@@ -47,7 +48,7 @@ export default function ToastOutlet({
           {message}
         </Typography>
         {action && (
-          <Pressable
+          <Touchable
             role="button"
             onPress={() => {
               setToast(null);
@@ -62,7 +63,7 @@ export default function ToastOutlet({
             >
               {action.label}
             </Typography>
-          </Pressable>
+          </Touchable>
         )}
       </View>
     </View>

@@ -33,11 +33,12 @@ export function formatSignedAmount(delta: number, unit: Unit): string {
   return `${delta > 0 ? '+' : '−'}${magnitude}`;
 }
 
-/** Formats in grams, millilitres or units, as a kitchen scale does. */
+/** Formats in grams, millilitres or units, as a kitchen scale does: without decimals from 1000 up. */
 export function formatWeighedAmount(qty: number, unit: Unit): string {
   const smallestUnit = getSmallestUnit(unit);
+  const exactQty = convertQty(qty, unit, smallestUnit);
   return formatInUnit({
-    qty: convertQty(qty, unit, smallestUnit),
+    qty: exactQty < 1000 ? exactQty : roundDecimal(exactQty, 0),
     unit: smallestUnit,
   });
 }

@@ -1,11 +1,13 @@
 import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import { createDraft } from '../domain/drafts/drafts';
-import { succeed } from '../domain/result';
-import { useRepository } from './useServices';
-import { useWrite } from './useWrite';
+import { useRepository, useToast } from './useServices';
+import { toWriteFailure } from './useWrite';
 
-export interface DraftWriter {
+/** Longer than the gap between keystrokes, so that typing is not interrupted by writes. */
+const TYPING_DELAY_MS = 400;
+
+interface DraftWriter {
   /** Stores `content` after `delayMs`, or deletes the draft if `content` is null. */
   scheduleWrite: (content: unknown) => void;
   /** Enqueues the pending write now, ahead of any later action. */
@@ -13,9 +15,12 @@ export interface DraftWriter {
 }
 
 /** A pending write is also flushed when the screen closes or the app leaves the foreground. */
-export function useDraftWriter(draftId: string, delayMs: number): DraftWriter {
+export function useDraftWriter(
+  draftId: string,
+  delayMs = TYPING_DELAY_MS,
+): DraftWriter {
   const repository = useRepository();
-  const runWrite = useWrite();
+  const { setToast } = useToast();
 
   const writer = useMemo<DraftWriter>(() => {
     let pending: {
@@ -34,7 +39,9 @@ export function useDraftWriter(draftId: string, delayMs: number): DraftWriter {
         content === null
           ? repository.delete('drafts', draftId)
           : repository.save('drafts', createDraft(draftId, content));
-      runWrite(() => write.then(succeed));
+      write.catch(error =>
+        setToast({ message: toWriteFailure(error).message }),
+      );
     }
 
     function scheduleWrite(content: unknown): void {
@@ -45,7 +52,7 @@ export function useDraftWriter(draftId: string, delayMs: number): DraftWriter {
     }
 
     return { scheduleWrite, flushWrite };
-  }, [repository, runWrite, draftId, delayMs]);
+  }, [repository, setToast, draftId, delayMs]);
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', writer.flushWrite);

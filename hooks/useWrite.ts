@@ -1,8 +1,11 @@
 import { useCallback } from 'react';
-import { fail, type Result } from '../domain/result';
+import { fail, type Failure, type Result } from '../domain/result';
 import { useToast } from './useServices';
 
-const WRITE_FAILED_MESSAGE = "Couldn't save — try again";
+export function toWriteFailure(error: unknown): Failure {
+  console.warn('Write failed', error);
+  return fail("Couldn't save — try again");
+}
 
 export type RunWrite = <T>(
   write: () => Promise<Result<T>>,
@@ -14,10 +17,7 @@ export function useWrite(): RunWrite {
   return useCallback<RunWrite>(
     async write => {
       setToast(null);
-      const result = await write().catch(error => {
-        console.warn('Write failed', error);
-        return fail(WRITE_FAILED_MESSAGE);
-      });
+      const result = await write().catch(toWriteFailure);
       if (!result.ok && Object.keys(result.fieldErrors).length === 0) {
         setToast({ message: result.message });
       }

@@ -26,7 +26,7 @@ export type Routes = {
   LogEdit:
     | { logId?: string; recipeId?: string; scale?: Scale; producedOn?: Day }
     | undefined;
-  CostEstimator: { recipeId: string; scale?: Scale } | undefined;
+  CostEstimator: { recipeId: string; scale: Scale } | undefined;
   Margins: undefined;
   PriceImpact: { ingredientIds: string[] };
   Reports: undefined;

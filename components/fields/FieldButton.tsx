@@ -1,8 +1,9 @@
 import clsx from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import { useId, type ReactElement } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import Icon from '../Icon';
+import Touchable from '../Touchable';
 import Typography from '../Typography';
 import { getFieldClasses } from './fieldClasses';
 
@@ -30,7 +31,7 @@ export default function FieldButton({
   const pickerId = useId();
   return (
     <>
-      <Pressable
+      <Touchable
         role="combobox"
         aria-label={label}
         aria-expanded={Boolean(children)}
@@ -49,7 +50,7 @@ export default function FieldButton({
           {text ?? placeholder}
         </Typography>
         <Icon icon={icon} color="muted" size={20} />
-      </Pressable>
+      </Touchable>
       {children && <View id={pickerId}>{children}</View>}
     </>
   );

@@ -1,12 +1,13 @@
 import clsx from 'clsx';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import type {
   ItemType,
   RenderListItemPropsInterface,
 } from 'react-native-dropdown-picker';
 import Icon from '../Icon';
+import Touchable from '../Touchable';
 import Typography from '../Typography';
 
 export default function OptionRow<T>({
@@ -19,7 +20,7 @@ export default function OptionRow<T>({
   // The library declares `onPress(value)`, but its implementation takes the item.
   const selectItem = onPress as (item: unknown) => void;
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={() => selectItem(item)}
       className={clsx(
@@ -32,6 +33,6 @@ export default function OptionRow<T>({
         {caption ? <Typography variant="caption">{caption}</Typography> : null}
       </View>
       {isSelected && <Icon icon={Check} color="brand" size={20} />}
-    </Pressable>
+    </Touchable>
   );
 }

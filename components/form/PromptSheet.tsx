@@ -49,6 +49,7 @@ export default function PromptSheet<Parsed, Output>({
   return (
     <Sheet
       title={title}
+      isDismissible={!methods.formState.isDirty}
       onClose={onClose}
       onOpen={() => methods.setFocus('text')}
     >

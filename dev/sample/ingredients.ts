@@ -71,6 +71,7 @@ export const SAMPLE_INGREDIENTS: Partial<IngredientForm>[] = [
   {
     ...DAIRY,
     name: 'Double cream',
+    role: 'other',
     unit: 'l',
     priceUnit: 'l',
     stockQty: '6',
@@ -146,7 +147,7 @@ export const SAMPLE_INGREDIENTS: Partial<IngredientForm>[] = [
   { name: 'Cardamom', unit: 'g', stockQty: '900', minQty: '100' },
   {
     name: 'Water',
-    stockQty: '5000',
+    isTracked: false,
     unitPrice: '0',
     role: 'liquid',
     allergens: [],

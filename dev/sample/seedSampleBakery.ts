@@ -137,6 +137,7 @@ export async function seedSampleBakery(
         products: Object.entries(quantities).map(([name, amount]) => ({
           recipeId: getRequired(recipes, name).id,
           scaleBy: 'quantity',
+          servingsPerPiece: 1,
           amount,
         })),
         overheads: [

@@ -28,10 +28,10 @@ import {
 import { isSameFamily } from '../units';
 
 const FOREIGN_KEYS: {
-  [T in TableName]?: Partial<Record<keyof Row<T>, TableName>>;
+  [T in TableName]?: Partial<Record<keyof Row<T>, TableName | TableName[]>>;
 } = {
   priceChanges: { ingredientId: 'ingredients' },
-  stockAdjustments: { ingredientId: 'ingredients' },
+  stockAdjustments: { ingredientId: ['ingredients', 'deletedIngredients'] },
   recipeLines: {
     recipeId: 'recipes',
     ingredientId: 'ingredients',
@@ -55,11 +55,14 @@ function findKeyProblem(snapshot: Snapshot): string | null {
       return `Two records in ${table} have the same id`;
     }
     for (const [column, target] of Object.entries(FOREIGN_KEYS[table] ?? {})) {
-      const targetIds: Set<unknown> = getRequired(idsByTable, target);
+      const targetTables = [target].flat();
+      const targetIds = new Set<unknown>(
+        targetTables.flatMap(name => [...getRequired(idsByTable, name)]),
+      );
       if (
         rows.some(row => row[column] !== null && !targetIds.has(row[column]))
       ) {
-        return `A record in ${table} links to one that is missing from ${target}`;
+        return `A record in ${table} links to one that is missing from ${targetTables[0]}`;
       }
     }
   }

@@ -56,7 +56,14 @@ export function saveEstimate(
     );
     const items = products.map(
       (
-        { formula: { recipe }, scaleBy, factor, quantity, allocatedCost },
+        {
+          formula: { recipe },
+          scaleBy,
+          factor,
+          quantity,
+          servingsPerPiece,
+          allocatedCost,
+        },
         position,
       ): EstimateItem => ({
         id: createId(),
@@ -65,6 +72,7 @@ export function saveEstimate(
         scaleBy,
         multiplier: factor,
         quantity,
+        servingsPerPiece,
         productName: recipe.name,
         yieldLabel: recipe.yieldLabel,
         price: calculatePrice(allocatedCost, marginPct),

@@ -1,6 +1,7 @@
 import { sumBy } from '../collections';
 import type { CostTotal } from '../ingredients/pricing';
 import { getFormula, type Formula, type RecipeGraph } from '../recipes/graph';
+import type { Recipe } from '../recipes/records';
 import { scaleByFactor, scaleToQuantity, type Scale } from '../recipes/scale';
 import { calculateRecipeCost } from './recipeCost';
 import type { EstimateItem, OverheadLine } from './records';
@@ -10,6 +11,7 @@ export interface ProductInput {
   scaleBy: EstimateItem['scaleBy'];
   /** The multiplier or the quantity. */
   amount: number;
+  servingsPerPiece: number;
 }
 
 export type OverheadInput = Pick<
@@ -23,9 +25,8 @@ export interface EstimateInput {
   marginPct: number;
 }
 
-export interface ProductCost extends Scale {
+export interface ProductCost extends ProductInput, Scale {
   formula: Formula;
-  scaleBy: ProductInput['scaleBy'];
   ingredientCost: CostTotal;
 }
 
@@ -39,19 +40,25 @@ export interface EstimateCosts {
   isIncomplete: boolean;
 }
 
+export function getProductScale(
+  recipe: Recipe,
+  { scaleBy, amount, servingsPerPiece }: ProductInput,
+): Scale {
+  const scaleRecipe = scaleBy === 'quantity' ? scaleToQuantity : scaleByFactor;
+  return scaleRecipe(recipe, amount, servingsPerPiece);
+}
+
 function calculateProductCost(
   graph: RecipeGraph,
-  { recipeId, scaleBy, amount }: ProductInput,
+  input: ProductInput,
 ): ProductCost {
+  const { recipeId } = input;
   const formula = getFormula(graph, recipeId);
-  const scale =
-    scaleBy === 'quantity'
-      ? scaleToQuantity(formula.recipe, amount)
-      : scaleByFactor(formula.recipe, amount);
+  const scale = getProductScale(formula.recipe, input);
   return {
+    ...input,
     ...scale,
     formula,
-    scaleBy,
     ingredientCost: calculateRecipeCost(graph, recipeId, scale.factor),
   };
 }

@@ -1,6 +1,11 @@
 import { createBakery } from '../../test/support/createBakery';
 import { readRecipeGraph } from '../recipes/graph';
 import { saveEstimate } from './actions';
+import {
+  createEstimateForm,
+  parseEstimateForm,
+  toEstimateForm,
+} from './estimateForm';
 import { formatQuote } from './formatQuote';
 import { readPriceImpact } from './priceImpact';
 import { readProductMargins } from './productMargins';
@@ -59,6 +64,7 @@ test('shares a quote without costs, whose lines sum to its total', async () => {
         })
       ).id,
       scaleBy: 'quantity',
+      servingsPerPiece: 1,
       amount: 2,
     });
   }
@@ -72,6 +78,52 @@ test('shares a quote without costs, whose lines sum to its total', async () => {
   expect(formatQuote(await readSavedEstimate(bakery.repository, id), '$')).toBe(
     'Quote: Picnic\n10 Mar 2027\n\nWhite, 2 loaves: $3.34\nBrown, 2 loaves: $3.33\nRye, 2 loaves: $3.33\n\nTotal: $10.00',
   );
+});
+
+describe('a reopened estimate', () => {
+  async function saveScaledEstimate(scale) {
+    const recipe = await bakery.saveRecipe({
+      name: 'Loaf',
+      yieldServings: '2',
+      lines: [['Flour', 1000]],
+    });
+    return bakery.runAction(
+      saveEstimate(
+        undefined,
+        'Job',
+        parseEstimateForm(createEstimateForm(0, recipe, scale)).value,
+      ),
+    );
+  }
+
+  test('shows 2.00 as saved and 3.00 today after its price rises by half', async () => {
+    const { id } = await saveScaledEstimate({ factor: 1, quantity: 2 });
+    await bakery.saveIngredient({ name: 'Flour', unitPrice: '3' });
+    expect(await readSavedEstimate(bakery.repository, id)).toMatchObject({
+      estimate: { totalCost: 2 },
+      currentCosts: { totalCost: 3 },
+    });
+  });
+
+  test('keeps the piece count carried from the scaler', async () => {
+    const { id } = await saveScaledEstimate({ factor: 9, quantity: 100 });
+    expect(await readSavedEstimate(bakery.repository, id)).toMatchObject({
+      items: [{ quantity: 100 }],
+      currentCosts: { totalCost: 18 },
+    });
+  });
+
+  test('keeps its quantity when the base batch is rewritten', async () => {
+    const { id } = await saveScaledEstimate({ factor: 24, quantity: 48 });
+    await bakery.saveRecipe({
+      name: 'Loaf',
+      yieldServings: '4',
+      lines: [['Flour', 2000]],
+    });
+    expect(
+      toEstimateForm(await readSavedEstimate(bakery.repository, id)).products,
+    ).toMatchObject([{ scaleBy: 'multiplier', amount: '12' }]);
+  });
 });
 
 test('lists margins worst first, with an incomplete cost never healthy', async () => {

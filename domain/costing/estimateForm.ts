@@ -4,14 +4,21 @@ import {
   parsePercent,
   parsePositive,
 } from '../numbers/numberFields';
-import { MAX_MULTIPLIER, parseMultiplier, type Scale } from '../recipes/scale';
+import type { Recipe } from '../recipes/records';
+import {
+  getServingsPerPiece,
+  MAX_MULTIPLIER,
+  parseMultiplier,
+  type Scale,
+} from '../recipes/scale';
 import { parseRecipeChoice } from '../recipes/recipeForm';
 import { combineFields, combineList, succeed, type Result } from '../result';
 import { parseLabel } from '../text';
-import type {
-  EstimateInput,
-  OverheadInput,
-  ProductInput,
+import {
+  getProductScale,
+  type EstimateInput,
+  type OverheadInput,
+  type ProductInput,
 } from './calculateEstimate';
 import type { SavedEstimate } from './queries';
 
@@ -19,6 +26,7 @@ import type { SavedEstimate } from './queries';
 export interface ProductForm {
   recipeId: string | null;
   scaleBy: ProductInput['scaleBy'];
+  servingsPerPiece: number;
   amount: string;
   storedAmount: number | null;
 }
@@ -48,28 +56,41 @@ export const EMPTY_OVERHEAD_FORM: OverheadForm = {
   storedHours: null,
 };
 
-export function toProductForm(
-  recipeId: string | null,
-  scaleBy: ProductForm['scaleBy'],
-  amount: number | null,
+export const EMPTY_PRODUCT_FORM: ProductForm = {
+  recipeId: null,
+  scaleBy: 'multiplier',
+  servingsPerPiece: 1,
+  amount: '1',
+  storedAmount: 1,
+};
+
+/** Without `scaleBy`, uses the multiplier if it can express `scale`, and the quantity otherwise. */
+function toProductForm(
+  recipe: Recipe,
+  scale: Scale,
+  scaleBy?: ProductForm['scaleBy'],
 ): ProductForm {
+  const servingsPerPiece = getServingsPerPiece(recipe, scale);
+  const isByMultiplier = scaleBy
+    ? scaleBy === 'multiplier'
+    : servingsPerPiece === 1 && scale.factor <= MAX_MULTIPLIER;
+  const storedAmount = isByMultiplier ? scale.factor : scale.quantity;
   return {
-    recipeId,
-    scaleBy,
-    amount: formatInputNumber(amount),
-    storedAmount: amount,
+    recipeId: recipe.id,
+    scaleBy: isByMultiplier ? 'multiplier' : 'quantity',
+    servingsPerPiece,
+    amount: formatInputNumber(storedAmount),
+    storedAmount,
   };
 }
 
 export function createEstimateForm(
   marginPct: number,
-  recipeId: string | null = null,
+  recipe?: Recipe,
   scale?: Scale,
 ): EstimateForm {
   const product =
-    scale && scale.factor > MAX_MULTIPLIER
-      ? toProductForm(recipeId, 'quantity', scale.quantity)
-      : toProductForm(recipeId, 'multiplier', scale?.factor ?? 1);
+    recipe && scale ? toProductForm(recipe, scale) : EMPTY_PRODUCT_FORM;
   return {
     products: [product],
     overheads: [],
@@ -82,11 +103,12 @@ export function toEstimateForm({
   estimate,
   items,
   overheads,
+  currentCosts,
 }: SavedEstimate): EstimateForm {
   return {
     ...createEstimateForm(estimate.marginPct),
-    products: items.map(item =>
-      toProductForm(item.recipeId, item.scaleBy, item[item.scaleBy]),
+    products: currentCosts.products.map((product, index) =>
+      toProductForm(product.formula.recipe, product, items[index]?.scaleBy),
     ),
     overheads: overheads.map(({ label, kind, amount, hours }) => ({
       label,
@@ -112,28 +134,19 @@ function parseProductAmount({
 export function changeScaleBy(
   form: ProductForm,
   scaleBy: ProductForm['scaleBy'],
-  yieldServings: number | undefined,
+  recipe: Recipe | undefined,
 ): ProductForm {
-  if (scaleBy === form.scaleBy) {
-    return form;
-  }
-  const amount = parseProductAmount(form);
-  if (!amount.ok || yieldServings === undefined) {
-    return { ...form, scaleBy };
-  }
-  return toProductForm(
-    form.recipeId,
-    scaleBy,
-    scaleBy === 'quantity'
-      ? amount.value * yieldServings
-      : amount.value / yieldServings,
-  );
+  const product = parseProduct(form);
+  return product.ok && recipe
+    ? toProductForm(recipe, getProductScale(recipe, product.value), scaleBy)
+    : { ...form, scaleBy };
 }
 
 function parseProduct(form: ProductForm): Result<ProductInput> {
   return combineFields<ProductInput>({
     recipeId: parseRecipeChoice(form.recipeId),
     scaleBy: succeed(form.scaleBy),
+    servingsPerPiece: succeed(form.servingsPerPiece),
     amount: parseProductAmount(form),
   });
 }
@@ -154,7 +167,10 @@ function parseOverhead(form: OverheadForm): Result<OverheadInput | null> {
     hours: isHourly
       ? parseNonNegative(form.hours, { storedValue: form.storedHours })
       : succeed(null),
-    amount: parseNonNegative(form.amount, { storedValue: form.storedAmount }),
+    amount: parseNonNegative(form.amount, {
+      storedValue: form.storedAmount,
+      isMoney: true,
+    }),
   });
 }
 

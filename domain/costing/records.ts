@@ -24,6 +24,8 @@ export const estimateItemSchema = v.object({
   scaleBy: v.picklist(['multiplier', 'quantity']),
   multiplier: column.finite,
   quantity: column.finite,
+  /** Differs from 1 when the pieces are not the size of the recipe's servings. */
+  servingsPerPiece: column.finite,
   /** Wording and share of the price as quoted. */
   productName: column.name,
   yieldLabel: column.label,

@@ -1,3 +1,7 @@
+import {
+  EDITOR_DRAFT_ID_PREFIX,
+  readEditorDraft,
+} from '../recipes/editorDraft';
 import type { Recipe } from '../recipes/records';
 import {
   readWeighOut,
@@ -10,27 +14,37 @@ import type { Reader } from '../storage/reader';
 export interface UnfinishedWork {
   weighOuts: (WeighOut & { recipe: Recipe })[];
   bulkEntries: { kind: BulkEntryKind; itemCount: number }[];
+  /** `recipeId` is undefined for a new recipe. */
+  recipeEdits: { recipeId?: string; name: string }[];
 }
 
 export async function readUnfinishedWork(
   reader: Reader,
 ): Promise<UnfinishedWork> {
-  const work: UnfinishedWork = { weighOuts: [], bulkEntries: [] };
+  const work: UnfinishedWork = {
+    weighOuts: [],
+    bulkEntries: [],
+    recipeEdits: [],
+  };
   for (const { id } of await reader.list('drafts')) {
     if (id === 'delivery' || id === 'stocktake') {
       work.bulkEntries.push({
         kind: id,
         itemCount: Object.keys(await readBulkEntries(reader, id)).length,
       });
-      continue;
-    }
-    const recipe = await reader.get(
-      'recipes',
-      id.slice(WEIGH_OUT_ID_PREFIX.length),
-    );
-    const weighOut = recipe && (await readWeighOut(reader, recipe.id));
-    if (recipe && weighOut) {
-      work.weighOuts.push({ ...weighOut, recipe });
+    } else if (id.startsWith(EDITOR_DRAFT_ID_PREFIX)) {
+      const recipeId = id.slice(EDITOR_DRAFT_ID_PREFIX.length) || undefined;
+      const form = await readEditorDraft(reader, recipeId);
+      work.recipeEdits.push({ recipeId, name: form?.name ?? '' });
+    } else {
+      const recipe = await reader.get(
+        'recipes',
+        id.slice(WEIGH_OUT_ID_PREFIX.length),
+      );
+      const weighOut = recipe && (await readWeighOut(reader, recipe.id));
+      if (recipe && weighOut) {
+        work.weighOuts.push({ ...weighOut, recipe });
+      }
     }
   }
   return work;

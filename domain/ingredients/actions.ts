@@ -1,13 +1,19 @@
 import { toNameKey } from '../names';
 import { filterUsedIngredientIds, validateUnused } from '../recipes/usage';
 import { fail, failField, type Result } from '../result';
-import { commitChanges, deleteRow, type Action } from '../storage/action';
+import {
+  commitChanges,
+  deleteRow,
+  deleteRows,
+  saveRow,
+  type Action,
+} from '../storage/action';
 import type { Reader } from '../storage/reader';
 import {
   applyIngredientValues,
   type IngredientValues,
 } from './applyIngredientValues';
-import { deleteHistory } from './changeStockUnit';
+
 import { INGREDIENT_DELETED_MESSAGE, type Ingredient } from './records';
 
 export interface SavedIngredient {
@@ -63,14 +69,30 @@ export function validateIngredientDeletion(
   return validateUnused(reader, { ingredientId });
 }
 
+/** The ledger is kept, so that past reports do not change. */
 export function deleteIngredient(id: string): Action {
   return async ({ reader }) => {
     const validation = await validateIngredientDeletion(reader, id);
-    return validation.ok
-      ? commitChanges([
-          deleteRow('ingredients', id),
-          ...(await deleteHistory(reader, id)),
-        ])
-      : validation;
+    if (!validation.ok) {
+      return validation;
+    }
+    const ingredient = await reader.get('ingredients', id);
+    const prices = await reader.list('priceChanges', {
+      where: { ingredientId: id },
+    });
+    const changes = [
+      deleteRow('ingredients', id),
+      ...deleteRows('priceChanges', prices),
+    ];
+    if (ingredient && ingredient.lastSequence > 0) {
+      changes.push(
+        saveRow('deletedIngredients', {
+          id,
+          name: ingredient.name,
+          unit: ingredient.unit,
+        }),
+      );
+    }
+    return commitChanges(changes);
   };
 }

@@ -24,7 +24,8 @@ export const DEFAULT_INGREDIENT_VALUES: IngredientValues = {
   packUnit: null,
   packPrice: null,
   supplier: '',
-  role: 'other',
+  isTracked: true,
+  role: null,
   allergens: null,
 };
 

@@ -15,7 +15,7 @@ interface UnitChange {
 }
 
 /** Returns the changes that delete an ingredient's stock and price history. */
-export async function deleteHistory(
+async function deleteHistory(
   reader: Reader,
   ingredientId: string,
 ): Promise<Change[]> {

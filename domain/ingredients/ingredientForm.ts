@@ -41,7 +41,8 @@ export interface IngredientForm {
   packUnit: Unit;
   packPrice: string;
   supplier: string;
-  role: IngredientRole;
+  isTracked: boolean;
+  role: IngredientRole | null;
   allergens: Allergen[] | null;
 }
 
@@ -70,6 +71,7 @@ export function toIngredientForm(
     packUnit: values.packUnit ?? getLargestUnit(values.unit),
     packPrice: formatInputNumber(values.packPrice),
     supplier: values.supplier,
+    isTracked: values.isTracked,
     role: values.role,
     allergens: values.allergens,
   };
@@ -140,6 +142,7 @@ export function parsePricing(
   const parsed = combineFields<Pricing>({
     unitPrice: parseOptional(parseNonNegative, unitPriceText, {
       storedValue: stored?.unitPrice,
+      isMoney: true,
     }),
     priceUnit:
       unitPriceText === ''
@@ -154,6 +157,7 @@ export function parsePricing(
       : succeed(null),
     packPrice: parseOptional(parseNonNegative, form.packPrice, {
       storedValue: stored?.packPrice,
+      isMoney: true,
     }),
   });
   if (!parsed.ok || parsed.value.packPrice === null) {
@@ -188,7 +192,7 @@ export function parseIngredientForm(
   form: IngredientForm,
   stored: Ingredient | null,
 ): Result<Partial<IngredientValues>> {
-  const { unit, role, allergens } = form;
+  const { unit, isTracked, role, allergens } = form;
   const fields = combineFields({
     name: parseName(form.name),
     stockQty: parseStockField(form, stored),
@@ -205,6 +209,7 @@ export function parseIngredientForm(
         ...parsed.value,
         minQty: parsed.value.minQty ?? 0,
         unit,
+        isTracked,
         role,
         allergens,
       })

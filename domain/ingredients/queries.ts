@@ -21,6 +21,14 @@ export async function readIngredients(reader: Reader): Promise<Ingredient[]> {
   return sortByName(await reader.list('ingredients'));
 }
 
+export async function readTrackedIngredients(
+  reader: Reader,
+): Promise<Ingredient[]> {
+  return sortByName(
+    await reader.list('ingredients', { where: { isTracked: true } }),
+  );
+}
+
 export async function readIngredient(
   reader: Reader,
   id: string | undefined,
@@ -28,6 +36,12 @@ export async function readIngredient(
   return id === undefined ? null : reader.get('ingredients', id);
 }
 
-export async function readLowStock(reader: Reader): Promise<Ingredient[]> {
-  return sortByName((await reader.list('ingredients')).filter(isLowStock));
+export async function readLowStock(
+  reader: Reader,
+): Promise<{ ingredients: Ingredient[]; isInventoryEmpty: boolean }> {
+  const inventory = await reader.list('ingredients');
+  return {
+    ingredients: sortByName(inventory.filter(isLowStock)),
+    isInventoryEmpty: inventory.length === 0,
+  };
 }

@@ -16,8 +16,10 @@ export const ingredientSchema = v.object({
   /** When set, `unitPrice` is `packPrice / packQty` per `packUnit`. */
   packPrice: v.nullable(column.nonNegative),
   supplier: column.label,
-  /** How baker's percent counts the ingredient. */
-  role: v.picklist(['other', 'flour', 'liquid']),
+  /** False for what never runs out, such as tap water: it is not deducted, flagged or ordered. */
+  isTracked: v.boolean(),
+  /** How baker's percent counts the ingredient. Null until the user has said. */
+  role: v.nullable(v.picklist(['other', 'flour', 'liquid'])),
   /** Null means not checked; an empty list means checked, with none found. */
   allergens: v.nullable(v.array(v.picklist(ALLERGENS))),
   /** `sequence` of the latest stock adjustment, or 0. */
@@ -28,6 +30,13 @@ export const ingredientSchema = v.object({
   updatedAt: column.timestamp,
 });
 
+/** Names the stock adjustments of a deleted ingredient, which past reports still count. */
+export const deletedIngredientSchema = v.pick(ingredientSchema, [
+  'id',
+  'name',
+  'unit',
+]);
+
 export const priceChangeSchema = v.object({
   id: column.id,
   ingredientId: column.id,
@@ -37,7 +46,7 @@ export const priceChangeSchema = v.object({
 });
 
 export type Ingredient = v.InferOutput<typeof ingredientSchema>;
-export type IngredientRole = Ingredient['role'];
+export type IngredientRole = NonNullable<Ingredient['role']>;
 export type PriceChange = v.InferOutput<typeof priceChangeSchema>;
 
 export const INGREDIENT_DELETED_MESSAGE = 'This ingredient has been deleted';

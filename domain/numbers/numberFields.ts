@@ -9,11 +9,20 @@ export interface NumberFieldOptions {
   /** The value that the field was initialized from; returned while the text is unchanged. */
   storedValue?: number | null;
   decimalMark?: DecimalMark;
+  /** Allows a currency sign before or after the number. */
+  isMoney?: boolean;
 }
+
+const CURRENCY_SIGN = /^\s*[$£¥₠-₿]|[$£¥₠-₿]\s*$/;
 
 export function parseNonNegative(
   text: string,
-  { unit, storedValue = null, decimalMark }: NumberFieldOptions = {},
+  {
+    unit,
+    storedValue = null,
+    decimalMark,
+    isMoney = false,
+  }: NumberFieldOptions = {},
 ): Result<number> {
   if (
     storedValue !== null &&
@@ -22,7 +31,7 @@ export function parseNonNegative(
   ) {
     return succeed(storedValue);
   }
-  return parseNumber(text, {
+  return parseNumber(isMoney ? text.replace(CURRENCY_SIGN, '') : text, {
     pointMayGroup: unit === 'g' || unit === 'ml',
     decimalMark,
   });
@@ -43,7 +52,7 @@ export function parsePercent(
   text: string,
   options?: NumberFieldOptions,
 ): Result<number> {
-  const result = parseNonNegative(text, options);
+  const result = parseNonNegative(text.replace(/%\s*$/, ''), options);
   return result.ok && result.value > MAX_PERCENT
     ? fail(`Must be between 0 and ${MAX_PERCENT}`)
     : result;

@@ -122,6 +122,10 @@ test('returns the stored value, unrounded, for an untouched field', () => {
   );
 });
 
+test.each(['$2.50', '2,50 €'])('reads the price %s', text => {
+  expect(parseNonNegative(text, { isMoney: true }).value).toBe(2.5);
+});
+
 test('distinguishes a blank optional field from 0', () => {
   expect(
     ['', '0'].map(text => parseOptional(parseNonNegative, text).value),
@@ -131,6 +135,7 @@ test('distinguishes a blank optional field from 0', () => {
 test.each([
   ['0', true],
   ['99.9', true],
+  ['35 %', true],
   ['99.91', false],
   ['100', false],
   ['-1', false],

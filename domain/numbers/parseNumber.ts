@@ -3,7 +3,7 @@ import { AMBIGUOUS_NUMBER, formatUnambiguous } from './formatNumber';
 
 export const MAX_NUMBER = 999_999_999;
 export const TOO_LARGE_MESSAGE = 'The most allowed is 999,999,999';
-const NOT_A_NUMBER_MESSAGE = 'Enter a number, like 2.5 or 3/4';
+const NOT_A_NUMBER_MESSAGE = 'Enter a number, like 2.5';
 const MAX_TEXT_LENGTH = 40;
 
 export type DecimalMark = '.' | ',';

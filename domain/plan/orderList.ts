@@ -49,7 +49,8 @@ export function calculateOrderLine(
 ): OrderLine | null {
   const { minQty } = ingredient;
   const projectedQty = snapStock(ingredient.stockQty - plannedQty);
-  if (projectedQty >= 0 && !isLowStock({ stockQty: projectedQty, minQty })) {
+  const isShort = ingredient.isTracked && projectedQty < 0;
+  if (!isShort && !isLowStock({ ...ingredient, stockQty: projectedQty })) {
     return null;
   }
   const deficit = snapStock(minQty - projectedQty);

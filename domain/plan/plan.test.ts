@@ -48,6 +48,22 @@ describe('day plan', () => {
     );
   });
 
+  test.each([
+    [5, false],
+    [6, true],
+  ])(
+    'marks the levain as logged after %d batches: %s',
+    async (quantity, isLogged) => {
+      const [levain] = await bakery.repository.list('recipes', {
+        where: { name: 'Levain' },
+      });
+      await bakery.logRecipe(levain, quantity, { updateStock: false });
+      expect(
+        (await readPlan(bakery.repository, TODAY)).subRecipes,
+      ).toMatchObject([{ isLogged }]);
+    },
+  );
+
   test('sets the ingredients against stock', async () => {
     expect(
       (await readPlan(bakery.repository, TODAY)).ingredients,
@@ -111,6 +127,15 @@ describe('order list', () => {
   test('omits an empty item with no minimum and no planned use', async () => {
     expect(
       calculateOrderLine(await bakery.saveIngredient({ name: 'Saffron' }), 0),
+    ).toBeNull();
+  });
+
+  test('omits an ingredient whose stock is not tracked', async () => {
+    expect(
+      calculateOrderLine(
+        await bakery.saveIngredient({ name: 'Water', isTracked: false }),
+        8,
+      ),
     ).toBeNull();
   });
 

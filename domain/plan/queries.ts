@@ -7,14 +7,17 @@ import {
 } from '../collections';
 import type { Day } from '../days';
 import { sortByText } from '../names';
+import { roundDecimal } from '../numbers/formatNumber';
+import type { ProductionLog } from '../production/records';
 import {
   expandRecipes,
   type Expansion,
   type IngredientRequirement,
+  type SubRecipeRequirement,
 } from '../recipes/expandRecipes';
 import { readRecipeGraph } from '../recipes/graph';
 import type { Recipe } from '../recipes/records';
-import { scaleToQuantity, type Scale } from '../recipes/scale';
+import { scaleByFactor, scaleToQuantity, type Scale } from '../recipes/scale';
 import { calculateShortfall } from '../stock/levels';
 import type { Comparison, Reader } from '../storage/reader';
 import type { PlanItem } from './records';
@@ -30,8 +33,13 @@ export interface PlannedProduct {
 /** The sub-recipes and ingredients cover only what has not been logged yet. */
 export interface Plan extends Expansion {
   products: PlannedProduct[];
+  subRecipes: (SubRecipeRequirement & { isLogged: boolean })[];
   /** Shortages first. */
   ingredients: (IngredientRequirement & { shortfall: number })[];
+}
+
+function sumLoggedQuantity(logs: ProductionLog[], recipeId: string): number {
+  return sumBy(logs, log => (log.recipeId === recipeId ? log.quantity : 0));
 }
 
 export async function readPlannedProducts(
@@ -50,11 +58,9 @@ export async function readPlannedProducts(
     where: { producedOn: day },
   });
   return sortByPosition(items).map(item => {
-    const loggedQuantity = sumBy(
-      logs.filter(
-        log => log.recipeId === item.recipeId && log.producedOn === item.day,
-      ),
-      log => log.quantity,
+    const loggedQuantity = sumLoggedQuantity(
+      logs.filter(log => log.producedOn === item.day),
+      item.recipeId,
     );
     return {
       item,
@@ -96,13 +102,28 @@ export async function readPlan(
   )
     .map(requirement => ({
       ...requirement,
-      shortfall: calculateShortfall(
-        requirement.ingredient.stockQty,
-        requirement.qty,
-      ),
+      shortfall: requirement.ingredient.isTracked
+        ? calculateShortfall(requirement.ingredient.stockQty, requirement.qty)
+        : 0,
     }))
     .sort((a, b) => Math.sign(b.shortfall) - Math.sign(a.shortfall));
-  return { ...expansion, products, ingredients };
+  const logs = await reader.list('productionLogs', {
+    where: { producedOn: day },
+  });
+  const subRecipes = expansion.subRecipes.map(({ formula, factor }) => {
+    const { recipe } = formula;
+    return {
+      formula,
+      factor,
+      isLogged:
+        roundDecimal(
+          scaleByFactor(recipe, factor).quantity -
+            sumLoggedQuantity(logs, recipe.id),
+          2,
+        ) <= 0,
+    };
+  });
+  return { ...expansion, products, subRecipes, ingredients };
 }
 
 export interface EarlierPlan {

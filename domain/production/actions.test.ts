@@ -1,9 +1,15 @@
 import { createBakery, TODAY } from '../../test/support/createBakery';
 import { readSettings } from '../settings/settings';
 import { deleteLog, saveLog } from './actions';
-import { createLogForm, DEFAULT_STOCK_CHOICE, parseLogForm } from './logForm';
+import {
+  changeFormRecipe,
+  createLogForm,
+  DEFAULT_STOCK_CHOICE,
+  parseLogForm,
+} from './logForm';
 import { readBakers, readLogs } from './queries';
-import { readStockBasis, reviewStock } from './stockReview';
+import { readStockBasis } from './stockBasis';
+import { reviewStock } from './stockReview';
 
 let bakery, flour, butter, levain, loaf;
 beforeEach(async () => {
@@ -68,6 +74,20 @@ describe('logging a recipe', () => {
     await bakery.logRecipe(levain, 5, { updateStock: null });
     expect(await bakery.readStock(flour)).toBe(9);
     expect((await readSettings(bakery.repository)).takeFromStock).toBe(true);
+  });
+
+  test('takes nothing for a day before the latest count', async () => {
+    await bakery.logProduct(
+      { recipeId: loaf.id, quantity: 10, producedOn: '2027-03-09' },
+      { updateStock: true },
+    );
+    expect(await readStocks()).toEqual([10, 450]);
+  });
+
+  test('skips an ingredient whose stock is not tracked', async () => {
+    await bakery.saveIngredient({ name: 'Butter', isTracked: false });
+    await bakery.logRecipe(loaf, 10);
+    expect(await readStocks()).toEqual([9, 450]);
   });
 
   test('leaves out an excluded line', async () => {
@@ -156,6 +176,12 @@ describe('correcting an entry', () => {
     expect(await readStocks()).toEqual([9.8, 450]);
   });
 
+  test('does not rescale a line that an earlier correction left out', async () => {
+    await editLog(log, { quantity: 20 }, { excludedIngredientIds: [flour.id] });
+    await editLog(log, { quantity: 10 });
+    expect(await readStocks()).toEqual([9, 350]);
+  });
+
   test('leaves stock alone when declined', async () => {
     await editLog(log, { quantity: 20 }, { updateStock: false });
     expect(await readStocks()).toEqual([9, 350]);
@@ -190,6 +216,19 @@ test.each([
 ])('accepts production date %s: %s', (day, expected) => {
   expect(parseLogForm(createLogForm(day, loaf), TODAY).ok).toBe(expected);
 });
+
+test.each([
+  ['10', '1'],
+  ['7', '7'],
+])(
+  'changing the recipe turns the quantity %s into %s',
+  (quantity, expected) => {
+    expect(
+      changeFormRecipe({ ...createLogForm(TODAY, loaf), quantity }, levain)
+        .quantity,
+    ).toBe(expected);
+  },
+);
 
 describe('the archive', () => {
   beforeEach(async () => {

@@ -20,8 +20,8 @@ import {
 import type { Reader } from '../storage/reader';
 import type { LogValues, StockChoice } from './logForm';
 import type { ProductionLog } from './records';
+import { readStockBasis } from './stockBasis';
 import {
-  readStockBasis,
   reviewStock,
   shouldUpdateStock,
   type StockReviewLine,
@@ -37,7 +37,7 @@ function applyReview(
     ingredient,
     delta,
     withdrawnShortfall,
-    unitCost,
+    firstAdjustment,
   } of lines.filter(line => !line.isCounted)) {
     const entry = recordMovement(
       ingredient,
@@ -48,7 +48,11 @@ function applyReview(
         day: log.producedOn,
         logId: log.id,
         productName: log.productName,
-        ...(unitCost === undefined ? {} : { unitCost }),
+        batchQuantity: log.quantity,
+        ...(firstAdjustment && {
+          unitCost: firstAdjustment.unitCost,
+          originSequence: firstAdjustment.sequence,
+        }),
       },
       context,
     );
@@ -95,7 +99,12 @@ export function saveLog(
   choice: StockChoice,
 ): Action<ProductionLog> {
   return async context => {
-    const basis = await readStockBasis(context.reader, id, values.recipeId);
+    const basis = await readStockBasis(
+      context.reader,
+      id,
+      values.recipeId,
+      values.producedOn,
+    );
     const stored = basis.log;
     if (id !== undefined && !stored) {
       return fail('This entry has been deleted');
@@ -116,8 +125,7 @@ export function saveLog(
       ...values,
       id: id ?? context.createId(),
       bakerKey: toNameKey(values.bakerName),
-      deductedQuantity:
-        lines.length > 0 ? values.quantity : (stored?.deductedQuantity ?? null),
+      tookStock: lines.length > 0 || (stored?.tookStock ?? false),
       deductedRecipeId:
         lines.length > 0 ? values.recipeId : (stored?.deductedRecipeId ?? null),
       createdAt: stored?.createdAt ?? context.now.toISOString(),
@@ -161,7 +169,11 @@ export function deleteLog(id: string, returnStock: boolean): Action {
     const log = await context.reader.get('productionLogs', id);
     const stockChanges =
       log && returnStock
-        ? applyReview(log, await readStockReturn(context.reader, id), context)
+        ? applyReview(
+            { ...log, quantity: 0 },
+            await readStockReturn(context.reader, id),
+            context,
+          )
         : succeed([]);
     return stockChanges.ok
       ? commitChanges([deleteRow('productionLogs', id), ...stockChanges.value])

@@ -30,6 +30,8 @@ export interface LogForm extends Omit<LogValues, 'quantity'> {
   quantity: string;
   /** The unrounded value from which `quantity` was initialized. */
   storedQuantity: number | null;
+  /** True if `storedQuantity` came from a recipe rather than from a saved entry. */
+  isQuantityPrefilled: boolean;
   stockChoice: StockChoice;
 }
 
@@ -52,6 +54,7 @@ export function toLogForm({
     productName,
     quantity: formatInputNumber(quantity),
     storedQuantity: quantity,
+    isQuantityPrefilled: false,
     yieldLabel,
     producedOn,
     bakerName,
@@ -71,6 +74,7 @@ export function createLogForm(
     productName: recipe?.name ?? '',
     quantity: formatInputNumber(storedQuantity),
     storedQuantity,
+    isQuantityPrefilled: true,
     yieldLabel: recipe?.yieldLabel ?? '',
     producedOn,
     bakerName: '',
@@ -91,8 +95,12 @@ export function changeFormRecipe(
     return form;
   }
   const { quantity, storedQuantity, bakerName, notes } = form;
+  const isUntouchedPrefill =
+    form.isQuantityPrefilled && quantity === formatInputNumber(storedQuantity);
   const enteredQuantity =
-    quantity.trim() === '' ? null : { quantity, storedQuantity };
+    isUntouchedPrefill || quantity.trim() === ''
+      ? null
+      : { quantity, storedQuantity, isQuantityPrefilled: false };
   return {
     ...createLogForm(form.producedOn, recipe),
     ...enteredQuantity,

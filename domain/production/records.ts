@@ -12,8 +12,8 @@ export const productionLogSchema = v.object({
   /** `toNameKey(bakerName)`, indexed for the baker filter. Case folding can lengthen it. */
   bakerKey: column.notes,
   notes: column.notes,
-  /** The `quantity` and `recipeId` for which stock was last taken; null if none was. */
-  deductedQuantity: v.nullable(column.positive),
+  tookStock: v.boolean(),
+  /** The `recipeId` for which stock was last taken. */
   deductedRecipeId: v.nullable(column.id),
   createdAt: column.timestamp,
 });

@@ -2,7 +2,7 @@ import { sumBy } from '../collections';
 import type { IngredientRole } from '../ingredients/records';
 import { joinNames } from '../names';
 import { fail, succeed, type Result } from '../result';
-import { convertQty, isMassUnit } from '../units';
+import { convertQty, getUnitFamily, isMassUnit } from '../units';
 import { expandRecipes, type Expansion } from './expandRecipes';
 import { getFormula, sumGrams, type RecipeGraph } from './graph';
 import type { RecipeLine } from './records';
@@ -10,6 +10,7 @@ import type { RecipeLine } from './records';
 export interface BakersPercent {
   /** Grams of flour that the lines' percents refer to, at factor 1. */
   basisGrams: Result<number>;
+  hasOwnFlour: boolean;
   /** Grams of flour at factor 1, including the flour inside sub-recipes. */
   totalFlourGrams: Result<number>;
   hydrationPct: Result<number>;
@@ -26,7 +27,7 @@ export function isFlourLine(graph: RecipeGraph, line: RecipeLine): boolean {
   );
 }
 
-function sumOwnFlour(graph: RecipeGraph, lines: RecipeLine[]): number {
+export function sumOwnFlour(graph: RecipeGraph, lines: RecipeLine[]): number {
   return sumGrams(lines.filter(line => isFlourLine(graph, line)));
 }
 
@@ -50,6 +51,20 @@ function sumRole(
           convertQty(qty, ingredient.unit, 'g'),
         ),
       );
+}
+
+/** An unmarked ingredient measured by volume is probably a liquid, and has no known weight. */
+function sumLiquid(expansion: Expansion): Result<number> {
+  const unmarked = expansion.ingredients
+    .map(({ ingredient }) => ingredient)
+    .filter(
+      ({ role, unit }) => role === null && getUnitFamily(unit) === 'volume',
+    );
+  return unmarked.length > 0
+    ? fail(
+        `Not measured by weight, and not marked as Neither: ${joinNames(unmarked)}.`,
+      )
+    : sumRole(expansion, 'liquid');
 }
 
 function toPercent(
@@ -108,8 +123,9 @@ export function calculateBakersPercent(
   );
   return {
     basisGrams: knownFlour.ok && ownFlour > 0 ? succeed(ownFlour) : knownFlour,
+    hasOwnFlour: ownFlour > 0,
     totalFlourGrams,
-    hydrationPct: toPercent(sumRole(expansion, 'liquid'), totalFlourGrams),
+    hydrationPct: toPercent(sumLiquid(expansion), totalFlourGrams),
     prefermentedPct:
       prefermentedFlour > 0
         ? toPercent(succeed(prefermentedFlour), totalFlourGrams)

@@ -9,6 +9,7 @@ import {
   type Action,
 } from '../storage/action';
 import type { Reader } from '../storage/reader';
+import { getEditorDraftId } from './editorDraft';
 import { validateUnused } from './usage';
 import { getWeighOutId } from './weighOut';
 
@@ -36,6 +37,7 @@ export function deleteRecipe(recipeId: string): Action {
     const logs = await reader.list('productionLogs', query);
     return commitChanges([
       deleteRow('recipes', recipeId),
+      deleteRow('drafts', getEditorDraftId(recipeId)),
       deleteRow('drafts', getWeighOutId(recipeId)),
       ...deleteRows('recipeLines', await reader.list('recipeLines', query)),
       ...deleteRows('planItems', await reader.list('planItems', query)),

@@ -208,6 +208,7 @@ export function parseRecipeForm(
     notes: parseNotes(form.notes),
     sellingPrice: parseOptional(parsePositive, form.sellingPrice, {
       storedValue: stored?.sellingPrice,
+      isMoney: true,
     }),
     outputQty: parseOptional(parsePositive, form.outputQty, {
       unit: form.outputUnit,

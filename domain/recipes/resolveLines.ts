@@ -9,12 +9,13 @@ import {
   type Result,
 } from '../result';
 import {
+  isMassUnit,
   isSameFamily,
   listFamilyUnits,
   validateStockUnit,
   type Unit,
 } from '../units';
-import { calculateBakersPercent, isFlourLine } from './bakersPercent';
+import { isFlourLine, sumOwnFlour } from './bakersPercent';
 import { getOutput, type RecipeGraph } from './graph';
 import type { LineInput, LineSource } from './recipeForm';
 import {
@@ -103,33 +104,30 @@ function toLine(
   };
 }
 
-/** With 800 g of flour by weight and a second flour at 20%, the basis is 1000 g. */
+/**
+ * With 800 g of flour by weight and a second flour at 20%, the basis is 1000 g.
+ * Flour in sub-recipes is excluded, so that editing one cannot make these lines stale.
+ */
 function calculateFlourBasis(
   lines: RecipeLine[],
-  { recipe, graph }: ResolveContext,
+  { graph }: ResolveContext,
 ): Result<number> {
-  const weighedLines = lines.filter(line => line.flourPercent === null);
-  const formulas = new Map(graph.formulas).set(recipe.id, {
-    recipe,
-    lines: weighedLines,
-  });
-  const weighedFlour = calculateBakersPercent(
-    { ...graph, formulas },
-    recipe.id,
-  )?.basisGrams;
+  const weighedFlour = sumOwnFlour(
+    graph,
+    lines.filter(line => line.flourPercent === null),
+  );
   const flourLines = lines.filter(line => isFlourLine(graph, line));
   const percentFlour = sumBy(flourLines, line => line.flourPercent ?? 0);
-  const isAllFlourPercent =
-    percentFlour > 0 && flourLines.every(line => line.flourPercent !== null);
-  if (!weighedFlour || isAllFlourPercent) {
+  if (flourLines.some(line => !isMassUnit(line.unit))) {
+    return fail('To use a percent, every flour must be measured by weight');
+  }
+  if (weighedFlour === 0) {
     return fail('To use a percent, give at least one flour in g or kg');
   }
   if (percentFlour >= 100) {
     return fail('Flours given as a percent must add up to less than 100');
   }
-  return weighedFlour.ok
-    ? succeed((weighedFlour.value * 100) / (100 - percentFlour))
-    : weighedFlour;
+  return succeed((weighedFlour * 100) / (100 - percentFlour));
 }
 
 function resolvePercent(

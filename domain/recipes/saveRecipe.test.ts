@@ -126,6 +126,7 @@ describe('deleting a recipe', () => {
     const products = recipes.map(({ id }) => ({
       recipeId: id,
       scaleBy: 'multiplier',
+      servingsPerPiece: 1,
       amount: 1,
     }));
     return bakery.runAction(

@@ -25,6 +25,8 @@ export interface Scale {
   factor: number;
   /** Servings made: yield × factor, or the number of pieces when scaling by pieces. */
   quantity: number;
+  /** The share of the batch that does not end up in the pieces. */
+  lossPct?: number;
 }
 
 export interface ScaleForm {
@@ -37,6 +39,18 @@ export interface ScaleForm {
   pieces: string;
   lossPct: string;
   lineId: string | null;
+}
+
+export function getRetainedFraction(lossPct = 0): number {
+  return 1 - lossPct / 100;
+}
+
+/** Returns how many of the recipe's servings go into one piece: 1 unless scaling by pieces. */
+export function getServingsPerPiece(
+  recipe: Recipe,
+  { factor, quantity }: Scale,
+): number {
+  return scaleByFactor(recipe, factor).quantity / removeFloatNoise(quantity);
 }
 
 export function parseMultiplier(
@@ -85,8 +99,10 @@ export function toScaleForm(
   const base = getBaseAmount(formula, mode, lineId);
   const pieceCount = mode === 'pieces' ? scale.quantity : 1;
   const pieces = formatInputNumber(pieceCount);
+  const lossPct = mode === 'pieces' ? scale.lossPct : undefined;
   const storedAmount = base.ok
-    ? (base.value.qty * scale.factor) / Number(pieces)
+    ? (base.value.qty * scale.factor * getRetainedFraction(lossPct)) /
+      Number(pieces)
     : null;
   return {
     mode,
@@ -94,17 +110,14 @@ export function toScaleForm(
     storedAmount,
     unit: base.ok ? base.value.unit : 'g',
     pieces,
-    lossPct: '',
+    lossPct: formatInputNumber(lossPct ?? null),
     lineId,
   };
 }
 
 /** Starts in the mode that can express `scale`: only pieces can differ from yield × factor. */
 export function createScaleForm(formula: Formula, scale?: Scale): ScaleForm {
-  const isByPieces =
-    scale &&
-    removeFloatNoise(scale.quantity) !==
-      scaleByFactor(formula.recipe, scale.factor).quantity;
+  const isByPieces = scale && getServingsPerPiece(formula.recipe, scale) !== 1;
   return toScaleForm(formula, isByPieces ? 'pieces' : 'multiplier', scale);
 }
 
@@ -130,23 +143,40 @@ export function parseScaleForm(
   if (!fields.ok) {
     return fields;
   }
-  const { pieces, amount, lossPct } = fields.value;
+  const { pieces, amount } = fields.value;
+  const lossPct = fields.value.lossPct ?? undefined;
   const targetQty =
     (convertQty(amount, form.unit, base.value.unit) * pieces) /
-    (1 - (lossPct ?? 0) / 100);
+    getRetainedFraction(lossPct);
   const factor = targetQty / base.value.qty;
   return succeed(
     form.mode === 'pieces'
-      ? { factor, quantity: pieces }
+      ? { factor, quantity: pieces, lossPct }
       : scaleByFactor(formula.recipe, factor),
   );
 }
 
 /** Rounds off floating-point residue, so that a target of 29 from a yield of 7 is exactly 29. */
-export function scaleByFactor(recipe: Recipe, factor: number): Scale {
-  return { factor, quantity: removeFloatNoise(recipe.yieldServings * factor) };
+export function scaleByFactor(
+  recipe: Recipe,
+  factor: number,
+  servingsPerPiece = 1,
+): Scale {
+  return {
+    factor,
+    quantity: removeFloatNoise(
+      (recipe.yieldServings * factor) / servingsPerPiece,
+    ),
+  };
 }
 
-export function scaleToQuantity(recipe: Recipe, quantity: number): Scale {
-  return { factor: quantity / recipe.yieldServings, quantity };
+export function scaleToQuantity(
+  recipe: Recipe,
+  quantity: number,
+  servingsPerPiece = 1,
+): Scale {
+  return {
+    factor: (quantity * servingsPerPiece) / recipe.yieldServings,
+    quantity,
+  };
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { readDraft } from '../drafts/drafts';
 import { removeFloatNoise } from '../numbers/formatNumber';
+import * as column from '../storage/columns';
 import type { Reader } from '../storage/reader';
 import type { Scale } from './scale';
 
@@ -8,7 +9,11 @@ export const WEIGH_OUT_ID_PREFIX = 'weighOut:';
 
 const positiveNumber = v.pipe(v.number(), v.gtValue(0));
 const weighOutSchema = v.object({
-  scale: v.object({ factor: positiveNumber, quantity: positiveNumber }),
+  scale: v.object({
+    factor: positiveNumber,
+    quantity: positiveNumber,
+    lossPct: v.optional(column.percent),
+  }),
   tickedLineIds: v.array(v.string()),
 });
 

@@ -14,7 +14,7 @@ export interface ChecklistGridRow {
   key: string;
   section: ChecklistSection;
   title: string;
-  /** One per day of the week. Null where the task, in this wording, was not due or the day is out of range. */
+  /** One per day of the week. Null where the task, in this wording, was not due, is still open, or is out of range. */
   cells: (ChecklistItem | null)[];
 }
 
@@ -22,26 +22,35 @@ export interface ChecklistWeek {
   week: DayRange;
   days: Day[];
   rows: ChecklistGridRow[];
-  /** Every task that was due, on every day of the week. */
+  /** The items of all non-null cells. */
   items: ChecklistItem[];
 }
 
 /** A task that was renamed during the week has one row per wording. */
-function buildWeek(week: DayRange, items: ChecklistItem[]): ChecklistWeek {
+function buildWeek(
+  week: DayRange,
+  items: ChecklistItem[],
+  today: Day,
+): ChecklistWeek {
+  // A task that is still open today has not been missed.
+  const isSettled = (item: ChecklistItem): boolean =>
+    item.day < today || item.doneAt !== null;
   const days = listDays(week);
   const rows = [...groupBy(items, item => `${item.taskId}/${item.title}`)].map(
     ([key, group]) => ({
       key,
       section: group[0].section,
       title: group[0].title,
-      cells: days.map(day => group.find(item => item.day === day) ?? null),
+      cells: days.map(
+        day => group.find(item => item.day === day && isSettled(item)) ?? null,
+      ),
     }),
   );
   return {
     week,
     days,
     rows: sortBySection(rows),
-    items,
+    items: items.filter(isSettled),
   };
 }
 
@@ -67,7 +76,8 @@ export async function readChecklistReport(
         days.flatMap(day =>
           buildChecklist(tasks, ticksByDay.get(day) ?? [], day, today),
         ),
+        today,
       ),
     )
-    .filter(week => week.items.length > 0);
+    .filter(week => week.rows.length > 0);
 }

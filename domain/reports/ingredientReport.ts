@@ -2,12 +2,15 @@ import { getRequired, groupBy, indexById, sumBy } from '../collections';
 import type { DayRange } from '../days';
 import { calculateStockValue, type CostTotal } from '../ingredients/pricing';
 import type { Ingredient } from '../ingredients/records';
+import { getPhysicalDelta } from '../stock/ledger';
 import { snapStock } from '../stock/levels';
 import type { StockAdjustment } from '../stock/records';
 import type { Reader } from '../storage/reader';
 
-export interface ConsumptionLine extends CostTotal {
-  ingredient: Ingredient;
+type ReportedIngredient = Pick<Ingredient, 'id' | 'name' | 'unit'>;
+
+interface ConsumptionLine extends CostTotal {
+  ingredient: ReportedIngredient;
   qty: number;
 }
 
@@ -26,16 +29,18 @@ export interface IngredientReport {
 /** Values each adjustment at the price recorded with it. */
 function sumConsumption(
   adjustments: StockAdjustment[],
-  ingredients: Map<string, Ingredient>,
+  ingredients: Map<string, ReportedIngredient>,
 ): Consumption {
   const lines = [...groupBy(adjustments, row => row.ingredientId)]
     .map(([ingredientId, rows]) => ({
       ingredient: getRequired(ingredients, ingredientId),
-      qty: snapStock(-sumBy(rows, row => row.delta)),
-      cost: sumBy(rows, row => -row.delta * (row.unitCost ?? 0)),
+      qty: snapStock(-sumBy(rows, getPhysicalDelta)),
+      cost: sumBy(rows, row => -getPhysicalDelta(row) * (row.unitCost ?? 0)),
       isIncomplete:
         snapStock(
-          sumBy(rows, row => (row.unitCost === null ? row.delta : 0)),
+          sumBy(rows, row =>
+            row.unitCost === null ? getPhysicalDelta(row) : 0,
+          ),
         ) !== 0,
     }))
     .filter(line => line.qty !== 0)
@@ -58,7 +63,10 @@ export async function readIngredientReport(
       reason: { oneOf: ['usage', 'waste'] },
     },
   });
-  const ingredientsById = indexById(ingredients);
+  const ingredientsById = indexById([
+    ...ingredients,
+    ...(await reader.list('deletedIngredients')),
+  ]);
   const adjustmentsByReason = groupBy(adjustments, row => row.reason);
   return {
     used: sumConsumption(

@@ -1,5 +1,6 @@
 import { createBakery, TODAY } from '../../test/support/createBakery';
 import { addTask, renameTask, tickTask } from '../checklist/actions';
+import { deleteIngredient } from '../ingredients/actions';
 import { undoAdjustment } from '../stock/actions';
 import { readChecklistReport } from './checklistReport';
 import { readIngredientReport } from './ingredientReport';
@@ -74,6 +75,39 @@ test('values use at the price of the time', async () => {
   ).toMatchObject({ cost: 28, lines: [{ qty: 3 }] });
 });
 
+test('still counts an ingredient that has been deleted', async () => {
+  const fruit = await bakery.adjustStock(
+    await bakery.saveIngredient({
+      name: 'Fruit',
+      stockQty: '10',
+      unitPrice: '20',
+    }),
+    -10,
+  );
+  await bakery.runAction(deleteIngredient(fruit.id));
+  expect(
+    (await readIngredientReport(bakery.repository, WEEK)).used,
+  ).toMatchObject({ cost: 200, lines: [{ ingredient: { name: 'Fruit' } }] });
+});
+
+test('counts what a batch used beyond the recorded stock', async () => {
+  await bakery.saveIngredient({ name: 'Flour', stockQty: '1', unitPrice: '2' });
+  await bakery.logRecipe(
+    await bakery.saveRecipe({ name: 'Loaf', lines: [['Flour', 1000]] }),
+    3,
+  );
+  expect((await readIngredientReport(bakery.repository, WEEK)).used.cost).toBe(
+    6,
+  );
+});
+
+test("does not count today's open tasks as missed", async () => {
+  await bakery.runAction(addTask('closing', 'Mop'));
+  expect(
+    await readChecklistReport(bakery.repository, WEEK, TODAY),
+  ).toMatchObject([{ items: [] }]);
+});
+
 test('omits waste that was undone in a later period', async () => {
   const butter = await bakery.adjustStock(
     await bakery.saveIngredient({
@@ -100,7 +134,11 @@ test('shows each checklist day in its own wording, up to today', async () => {
   await bakery.runAction(tickTask(task.id, '2027-03-09'));
   bakery.setTime(`${TODAY}T04:00`);
   await bakery.runAction(renameTask(task.id, 'Scrub'));
-  const [{ rows }] = await readChecklistReport(bakery.repository, WEEK, TODAY);
+  const [{ rows }] = await readChecklistReport(
+    bakery.repository,
+    WEEK,
+    '2027-03-11',
+  );
   expect(rows).toMatchObject([
     { title: 'Mop', cells: [null, { doneAt }, null, null, null, null, null] },
     {

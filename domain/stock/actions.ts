@@ -77,6 +77,7 @@ export function undoAdjustment(adjustmentId: string): Action {
       unitCost,
       logId,
       productName,
+      originSequence,
       priorCountedSequence,
     } = adjustment;
     const entry = recordMovement(
@@ -92,6 +93,7 @@ export function undoAdjustment(adjustmentId: string): Action {
         unitCost,
         logId,
         productName,
+        originSequence,
         status: 'reversal',
       },
       context,

@@ -1,6 +1,7 @@
 import { createBakery } from '../../test/support/createBakery';
 import { saveIngredient } from '../ingredients/actions';
 import { deleteLog } from '../production/actions';
+import { undoAdjustment } from './actions';
 import { listValidRows, updateBulkEntry } from './bulkEntry';
 import { saveDelivery } from './delivery';
 import { saveStocktake, summarizeStocktake } from './stocktake';
@@ -106,6 +107,46 @@ describe('stocktake', () => {
     await bakery.runAction(saveStocktake(entries));
     await bakery.runAction(deleteLog(log.id, true));
     expect(await bakery.readStock(flour)).toBe(25);
+  });
+
+  test('keeps a batch logged meanwhile when the row is edited again', async () => {
+    const entries = updateBulkEntry({}, flour, { packs: '1' });
+    await bakery.logRecipe(loaf, 3);
+    await bakery.runAction(
+      saveStocktake(
+        updateBulkEntry(
+          entries,
+          await bakery.repository.get('ingredients', flour.id),
+          { loose: '1' },
+        ),
+      ),
+    );
+    expect(await bakery.readStock(flour)).toBe(23);
+  });
+
+  test('is not changed by undoing a mistake from before the count', async () => {
+    const entries = updateBulkEntry(
+      {},
+      await bakery.adjustStock(flour, 50, 'delivery'),
+      { loose: '10' },
+    );
+    await bakery.runAction(
+      undoAdjustment((await bakery.readLedger(flour))[1].id),
+    );
+    await bakery.runAction(saveStocktake(entries));
+    expect(await bakery.readStock(flour)).toBe(10);
+  });
+
+  test('is not changed by deleting a batch from before the count', async () => {
+    const log = await bakery.logRecipe(loaf, 3);
+    const entries = updateBulkEntry(
+      {},
+      await bakery.repository.get('ingredients', flour.id),
+      { loose: '9' },
+    );
+    await bakery.runAction(deleteLog(log.id, true));
+    await bakery.runAction(saveStocktake(entries));
+    expect(await bakery.readStock(flour)).toBe(9);
   });
 
   test('keeps a newer count made elsewhere', async () => {

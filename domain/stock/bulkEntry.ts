@@ -16,6 +16,7 @@ import {
 import * as column from '../storage/columns';
 import type { Reader } from '../storage/reader';
 import { convertQty, isSameFamily } from '../units';
+import { readLaterMovements } from './laterMovements';
 import { isLowStock, snapStock } from './levels';
 
 /** Also the id of the draft that holds the unfinished entries. */
@@ -26,10 +27,12 @@ const bulkEntrySchema = v.object({
   loose: v.string(),
   /** Delivery only: the new pack price, or the new unit price without a pack. */
   price: v.string(),
-  /** The ingredient's unit, stock and `lastSequence` when the row was last edited. */
+  /** The ingredient's unit and `lastSequence` when the row was started. */
   unit: column.unit,
-  bookQty: v.number(),
   sequence: column.index,
+  /** The `LaterMovements` since `sequence`, as of when the draft was last resumed. */
+  movedQty: v.number(),
+  isCountedSince: v.boolean(),
 });
 
 /** One row of a delivery or stocktake, as typed. */
@@ -53,6 +56,34 @@ export async function readBulkEntries(
   );
 }
 
+/** Returns the unfinished rows of existing ingredients, with what has happened to each since. */
+export async function resumeBulkEntries(
+  reader: Reader,
+  kind: BulkEntryKind,
+): Promise<BulkEntries> {
+  const stored = await readBulkEntries(reader, kind);
+  const entries: BulkEntries = {};
+  for (const ingredient of await readEnteredIngredients(reader, stored)) {
+    const entry = stored[ingredient.id];
+    if (entry) {
+      entries[ingredient.id] = {
+        ...entry,
+        ...(await readLaterMovements(reader, ingredient, entry.sequence)),
+      };
+    }
+  }
+  return entries;
+}
+
+function readEnteredIngredients(
+  reader: Reader,
+  entries: BulkEntries,
+): Promise<Ingredient[]> {
+  return reader.list('ingredients', {
+    where: { id: { oneOf: Object.keys(entries) }, isTracked: true },
+  });
+}
+
 /** Returns `entries` with `text` applied to the ingredient's row, which is removed once blank. */
 export function updateBulkEntry(
   entries: BulkEntries,
@@ -64,22 +95,13 @@ export function updateBulkEntry(
   if ((packs + loose + price).trim() === '') {
     return others;
   }
-  // A loose amount keeps the unit in which it was typed.
-  const unit = previous?.loose && loose ? previous.unit : ingredient.unit;
-  const bookQty = isSameFamily(unit, ingredient.unit)
-    ? convertQty(ingredient.stockQty, ingredient.unit, unit)
-    : 0;
-  return {
-    ...others,
-    [ingredient.id]: {
-      packs,
-      loose,
-      price,
-      unit,
-      bookQty,
-      sequence: ingredient.lastSequence,
-    },
+  const origin = previous ?? {
+    unit: ingredient.unit,
+    sequence: ingredient.lastSequence,
+    movedQty: 0,
+    isCountedSince: false,
   };
+  return { ...others, [ingredient.id]: { ...origin, packs, loose, price } };
 }
 
 /** A delivery lists the likely items first: those already entered, then those that are low. */
@@ -114,7 +136,7 @@ export function parseBulkEntry(
   const fields = combineFields({
     packs: parseOptional(parseNonNegative, entry.packs),
     loose: parseOptional(parseNonNegative, entry.loose, { unit: entry.unit }),
-    price: parseOptional(parseNonNegative, entry.price),
+    price: parseOptional(parseNonNegative, entry.price, { isMoney: true }),
   });
   if (!fields.ok) {
     return fields;
@@ -145,15 +167,13 @@ export function parseBulkEntry(
     : succeed({ qty, price });
 }
 
-/** Returns `countedQty` minus the stock on the books when it was counted, in the stock unit. */
+/** Returns the correction that the count makes to the books, in the stock unit. */
 export function calculateVariance(
   entry: BulkEntry,
   ingredient: Ingredient,
   countedQty: number,
 ): number {
-  return snapStock(
-    countedQty - convertQty(entry.bookQty, entry.unit, ingredient.unit),
-  );
+  return snapStock(countedQty + entry.movedQty - ingredient.stockQty);
 }
 
 export interface BulkRow extends ParsedBulkEntry {
@@ -193,9 +213,7 @@ export async function readBulkRows(
   reader: Reader,
   entries: BulkEntries,
 ): Promise<Result<BulkRow[]>> {
-  const ingredients = await reader.list('ingredients', {
-    where: { id: { oneOf: Object.keys(entries) } },
-  });
+  const ingredients = await readEnteredIngredients(reader, entries);
   const results = parseBulkRows(entries, ingredients);
   const rows: BulkRow[] = [];
   for (const { id, name } of ingredients) {

@@ -11,6 +11,7 @@ import {
 import { removeFloatNoise } from '../numbers/formatNumber';
 import type { Ingredient } from '../ingredients/records';
 import type { Page, Reader } from '../storage/reader';
+import { getPhysicalDelta } from './ledger';
 import { snapStock } from './levels';
 import type { StockAdjustment } from './records';
 
@@ -70,7 +71,7 @@ function calculateDailyUsage(
     ({ reason, day }) =>
       (reason === 'usage' || reason === 'waste') && day >= range.from,
   );
-  const usedQty = snapStock(sumBy(usage, row => row.shortfall - row.delta));
+  const usedQty = snapStock(-sumBy(usage, getPhysicalDelta));
   const usageDays = getDistinct(
     usage.filter(row => row.status === 'applied').map(row => row.day),
   ).sort();

@@ -45,12 +45,14 @@ export function recordMovement(
       id: createId(),
       ingredientId: ingredient.id,
       sequence,
+      originSequence: sequence,
       balance,
       at,
       day: toDay(now),
       unitCost: calculateCost(ingredient, 1, ingredient.unit),
       logId: null,
       productName: '',
+      batchQuantity: null,
       priorCountedSequence: null,
       status: 'applied',
       ...movement,
@@ -82,6 +84,15 @@ export function recordCount(
     },
     context,
   );
+}
+
+/** A batch used its shortfall too, since it was baked. A manual removal past zero is more likely a typing error. */
+export function getPhysicalDelta({
+  delta,
+  shortfall,
+  logId,
+}: StockAdjustment): number {
+  return logId === null ? delta : delta - shortfall;
 }
 
 export function isCount(adjustment: StockAdjustment): boolean {

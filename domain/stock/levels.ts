@@ -1,3 +1,4 @@
+import type { Ingredient } from '../ingredients/records';
 import { roundDecimal } from '../numbers/formatNumber';
 
 const STOCK_DECIMALS = 6;
@@ -10,11 +11,9 @@ export function snapStock(qty: number): number {
 export function isLowStock({
   stockQty,
   minQty,
-}: {
-  stockQty: number;
-  minQty: number;
-}): boolean {
-  return minQty > 0 && stockQty <= minQty;
+  isTracked,
+}: Ingredient): boolean {
+  return isTracked && minQty > 0 && stockQty <= minQty;
 }
 
 /** Returns the part of `requiredQty` that `stockQty` does not cover. */

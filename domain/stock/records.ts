@@ -6,6 +6,8 @@ export const stockAdjustmentSchema = v.object({
   ingredientId: column.id,
   /** 1-based order within the ingredient's ledger, independent of the clock. */
   sequence: column.index,
+  /** `sequence` of the adjustment that this one undoes or corrects; otherwise its own. */
+  originSequence: column.index,
   /** The change really applied, in the ingredient's unit. */
   delta: column.finite,
   /** Stock after the adjustment. */
@@ -21,6 +23,8 @@ export const stockAdjustmentSchema = v.object({
   /** The batch that caused the adjustment. Its log entry may have been deleted since. */
   logId: v.nullable(column.id),
   productName: column.label,
+  /** The batch's quantity once this adjustment is applied. */
+  batchQuantity: v.nullable(column.nonNegative),
   /** Set on stock counts only: the ingredient's `countedSequence` before the count. */
   priorCountedSequence: v.nullable(column.index),
   status: v.picklist(['applied', 'undone', 'reversal']),

@@ -1,4 +1,3 @@
-import { sumBy } from '../collections';
 import {
   calculateCost,
   calculateStockValue,
@@ -13,7 +12,8 @@ import {
   type BulkEntries,
   type BulkRow,
 } from './bulkEntry';
-import { isCount, recordCount, toLedgerChanges } from './ledger';
+import { readLaterMovements } from './laterMovements';
+import { recordCount, toLedgerChanges } from './ledger';
 
 export interface StocktakeSummary {
   varianceValue: CostTotal;
@@ -59,28 +59,17 @@ export function saveStocktake(entries: BulkEntries): Action<Ingredient[]> {
     const recounted: Ingredient[] = [];
     for (const { ingredient, entry, qty } of rows.value) {
       const sequence = Math.min(entry.sequence, ingredient.lastSequence);
-      const laterAdjustments =
-        sequence < ingredient.lastSequence
-          ? await context.reader.list('stockAdjustments', {
-              where: {
-                ingredientId: ingredient.id,
-                sequence: { gt: sequence },
-              },
-            })
-          : [];
-      if (
-        laterAdjustments.some(row => isCount(row) && row.status === 'applied')
-      ) {
+      const { movedQty, isCountedSince } = await readLaterMovements(
+        context.reader,
+        ingredient,
+        sequence,
+      );
+      if (isCountedSince) {
         recounted.push(ingredient);
       } else if (qty !== null) {
-        // A shortfall was measured against the wrong book stock, so it was really used too.
-        const laterDelta = sumBy(
-          laterAdjustments,
-          row => row.delta - row.shortfall,
-        );
         const count = recordCount(
           ingredient,
-          Math.max(qty + laterDelta, 0),
+          Math.max(qty + movedQty, 0),
           context,
           sequence,
         );

@@ -6,7 +6,11 @@ import {
   overheadLineSchema,
 } from '../costing/records';
 import { draftSchema } from '../drafts/records';
-import { ingredientSchema, priceChangeSchema } from '../ingredients/records';
+import {
+  deletedIngredientSchema,
+  ingredientSchema,
+  priceChangeSchema,
+} from '../ingredients/records';
 import { planItemSchema } from '../plan/records';
 import { productionLogSchema } from '../production/records';
 import { recipeLineSchema, recipeSchema } from '../recipes/records';
@@ -16,6 +20,7 @@ import { stockAdjustmentSchema } from '../stock/records';
 /** Record types, database columns and the backup format all derive from these schemas. */
 export const TABLE_SCHEMAS = {
   ingredients: ingredientSchema,
+  deletedIngredients: deletedIngredientSchema,
   priceChanges: priceChangeSchema,
   stockAdjustments: stockAdjustmentSchema,
   recipes: recipeSchema,

@@ -39,7 +39,7 @@ export default function CostEstimatorScreen({
           ? toEstimateForm(saved)
           : createEstimateForm(
               defaultMarginPct,
-              route.params?.recipeId,
+              recipes.find(({ id }) => id === route.params?.recipeId),
               route.params?.scale,
             )
       }

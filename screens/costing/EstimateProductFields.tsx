@@ -5,11 +5,13 @@ import RecipeField from '../../components/fields/RecipeField';
 import FormSelectField from '../../components/form/FormSelectField';
 import FormTextField from '../../components/form/FormTextField';
 import { toOptions } from '../../components/options';
+import Typography from '../../components/Typography';
 import {
   changeScaleBy,
   type EstimateForm,
   type ProductForm,
 } from '../../domain/costing/estimateForm';
+import { formatQuantity } from '../../domain/numbers/formatNumber';
 import type { Recipe } from '../../domain/recipes/records';
 
 const SCALE_BY_LABELS = { multiplier: 'Multiplier', quantity: 'Quantity' };
@@ -29,14 +31,22 @@ export default function EstimateProductFields({
     control,
     name: `${path}.recipeId`,
   });
-  const scaleBy = useWatch({ control, name: `${path}.scaleBy` });
+  const [scaleBy, servingsPerPiece] = useWatch({
+    control,
+    name: [`${path}.scaleBy`, `${path}.servingsPerPiece`],
+  });
   const recipe = recipes.find(({ id }) => id === field.value);
+
+  function selectRecipe({ id }: Recipe): void {
+    setValue(`${path}.servingsPerPiece`, 1);
+    field.onChange(id);
+  }
 
   function convertAmount(newScaleBy: ProductForm['scaleBy']): void {
     const { amount, storedAmount } = changeScaleBy(
       getValues(path),
       newScaleBy,
-      recipe?.yieldServings,
+      recipe,
     );
     setValue(`${path}.scaleBy`, newScaleBy);
     setValue(`${path}.storedAmount`, storedAmount);
@@ -50,7 +60,7 @@ export default function EstimateProductFields({
         recipeId={field.value}
         error={fieldState.error?.message}
         isInitiallyOpen={index > 0 && !recipe}
-        onChange={({ id }) => field.onChange(id)}
+        onChange={selectRecipe}
       />
       <FieldRow>
         <FormTextField
@@ -68,6 +78,9 @@ export default function EstimateProductFields({
           onSelect={convertAmount}
         />
       </FieldRow>
+      {formatQuantity(servingsPerPiece) !== '1' && (
+        <Typography variant="caption">{`Each piece is ${formatQuantity(servingsPerPiece)}× the recipe's serving, as set in the scaler.`}</Typography>
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import ActionButton from '../../components/ActionButton';
 import Card from '../../components/Card';
 import DeleteButton from '../../components/DeleteButton';
 import {
-  toProductForm,
+  EMPTY_PRODUCT_FORM,
   type EstimateForm,
 } from '../../domain/costing/estimateForm';
 import type { Recipe } from '../../domain/recipes/records';
@@ -44,9 +44,7 @@ export default function ProductListEditor({
         icon={Plus}
         variant="text"
         className="-my-2"
-        onPress={() =>
-          append(toProductForm(null, 'multiplier', 1), { shouldFocus: false })
-        }
+        onPress={() => append(EMPTY_PRODUCT_FORM, { shouldFocus: false })}
       />
     </View>
   );

@@ -43,7 +43,7 @@ export default function SavedEstimateCard({
       <Typography variant="display" role="heading">
         {name}
       </Typography>
-      <SavedFigures estimate={saved.estimate} />
+      <SavedFigures {...saved} />
       <ButtonRow>
         <ActionButton
           label="Share quote"

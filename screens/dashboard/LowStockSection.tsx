@@ -15,10 +15,11 @@ const MAX_ROW_COUNT = 10;
 
 export default function LowStockSection(): ReactElement | null {
   const navigation = useNavigation<Navigation>();
-  const ingredients = useLiveQuery(readLowStock);
-  if (!ingredients) {
+  const lowStock = useLiveQuery(readLowStock);
+  if (!lowStock) {
     return null;
   }
+  const { ingredients, isInventoryEmpty } = lowStock;
   return (
     <Section title="Low stock">
       <RowGroup>
@@ -27,6 +28,8 @@ export default function LowStockSection(): ReactElement | null {
             icon={CircleCheck}
             tone="success"
             title="All stock above minimum"
+            caption={isInventoryEmpty ? 'Add your first ingredient' : undefined}
+            onPress={() => navigation.navigate('InventoryList')}
           />
         )}
         {ingredients.slice(0, MAX_ROW_COUNT).map(ingredient => (

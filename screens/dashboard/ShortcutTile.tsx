@@ -1,8 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import Card from '../../components/Card';
 import IconTile from '../../components/IconTile';
+import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
 import type { Tone } from '../../theme/tones';
 
@@ -24,7 +25,7 @@ export default function ShortcutTile({
 }: ShortcutTileProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={onPress}
       className={`grow active:opacity-70 ${fontScale > MAX_THREE_COLUMN_FONT_SCALE ? 'basis-[45%]' : 'basis-[30%]'}`}
@@ -35,6 +36,6 @@ export default function ShortcutTile({
           {label}
         </Typography>
       </Card>
-    </Pressable>
+    </Touchable>
   );
 }

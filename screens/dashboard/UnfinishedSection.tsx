@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Scale from 'lucide-react-native/icons/scale';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
@@ -20,7 +21,7 @@ const BULK_ENTRY_ROUTES = {
 export default function UnfinishedSection(): ReactElement | null {
   const navigation = useNavigation<Navigation>();
   const work = useLiveQuery(readUnfinishedWork);
-  if (!work || work.weighOuts.length + work.bulkEntries.length === 0) {
+  if (!work || Object.values(work).flat().length === 0) {
     return null;
   }
   return (
@@ -52,6 +53,15 @@ export default function UnfinishedSection(): ReactElement | null {
             />
           );
         })}
+        {work.recipeEdits.map(({ recipeId, name }) => (
+          <ListRow
+            key={`edit:${recipeId}`}
+            icon={Pencil}
+            title="Unfinished recipe"
+            caption={joinDetails(name, 'not saved yet')}
+            onPress={() => navigation.navigate('RecipeEdit', { recipeId })}
+          />
+        ))}
       </RowGroup>
     </Section>
   );

@@ -71,6 +71,7 @@ export default function AdjustStockSheet({
   return (
     <Sheet
       title={title}
+      isDismissible={amount === ''}
       onClose={onClose}
       onOpen={() => methods.setFocus('amount')}
     >

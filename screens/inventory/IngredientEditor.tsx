@@ -45,7 +45,7 @@ export default function IngredientEditor({
     const isConfirmed = await requestConfirmation({
       title: `Delete ${name}?`,
       message:
-        'Its stock and price history go with it, and it leaves past reports.',
+        'Its stock and prices go with it. Past reports still count what was used.',
       confirmLabel: 'Delete ingredient',
     });
     if (isConfirmed && (await runDelete(id)).ok) {

@@ -6,6 +6,7 @@ import FormDisclosure from '../../components/form/FormDisclosure';
 import FormSelectField from '../../components/form/FormSelectField';
 import FormTextField from '../../components/form/FormTextField';
 import { toOptions, toUnitOptions } from '../../components/options';
+import SwitchRow from '../../components/SwitchRow';
 import type { IngredientForm } from '../../domain/ingredients/ingredientForm';
 import type {
   Ingredient,
@@ -33,13 +34,14 @@ export default function IngredientExtraFields({
   const { currencySymbol } = useSettings();
   const unit = useWatch({ control, name: 'unit' });
   const packUnitPrice = usePackUnitPrice(ingredient);
+  const { field: isTracked } = useController({ control, name: 'isTracked' });
   const { field: role } = useController({ control, name: 'role' });
   const { field: allergens } = useController({ control, name: 'allergens' });
   return (
     <FormDisclosure
       control={control}
       names={['packName', 'packQty', 'packUnit', 'packPrice', 'supplier']}
-      caption="Pack, supplier, baker's percent, allergens"
+      caption="Pack, supplier, tracking, baker's percent, allergens"
     >
       <FieldRow>
         <FormTextField
@@ -77,6 +79,12 @@ export default function IngredientExtraFields({
         name="supplier"
         label="Supplier"
         autoCapitalize="words"
+      />
+      <SwitchRow
+        label="Track stock"
+        caption="Switch off for what never runs out, like tap water."
+        isOn={isTracked.value}
+        onChange={isTracked.onChange}
       />
       <ChipGroup
         label="In baker's percent it counts as"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import ActionButton from '../../components/ActionButton';
 import Badge from '../../components/Badge';
@@ -11,6 +12,7 @@ import IconButton from '../../components/IconButton';
 import Separator from '../../components/Separator';
 import Typography from '../../components/Typography';
 import { formatAmount } from '../../domain/amounts';
+import type { IngredientForm } from '../../domain/ingredients/ingredientForm';
 import type { Ingredient } from '../../domain/ingredients/records';
 import { isLowStock } from '../../domain/stock/levels';
 import type { Navigation } from '../../navigation/types';
@@ -26,6 +28,17 @@ export default function StockCard({
   const navigation = useNavigation<Navigation>();
   const [direction, setDirection] = useState<AdjustDirection | null>(null);
   const params = { ingredientId: ingredient.id };
+  const { getFieldState, setError } = useFormContext<IngredientForm>();
+
+  // An adjustment resets the stock field, which would discard a typed count.
+  function openAdjustment(newDirection: AdjustDirection): void {
+    if (getFieldState('stockQty').isDirty) {
+      setError('stockQty', { message: 'Save this count before adjusting' });
+    } else {
+      setDirection(newDirection);
+    }
+  }
+
   return (
     <Card className="px-4 pt-4">
       <View className="flex-row items-center gap-2 pb-4">
@@ -33,7 +46,7 @@ export default function StockCard({
           label="Remove stock"
           icon={Minus}
           tone="brand"
-          onPress={() => setDirection('remove')}
+          onPress={() => openAdjustment('remove')}
         />
         <View className="flex-1 items-center">
           <Typography variant="figure" className="text-center">
@@ -49,7 +62,7 @@ export default function StockCard({
           label="Add stock"
           icon={Plus}
           tone="brand"
-          onPress={() => setDirection('add')}
+          onPress={() => openAdjustment('add')}
         />
       </View>
       <Separator />

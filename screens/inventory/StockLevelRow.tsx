@@ -14,17 +14,17 @@ interface StockLevelRowProps {
 
 function StockLevelRow({ ingredient }: StockLevelRowProps): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const { id, name, unit, stockQty, minQty } = ingredient;
+  const { id, name, unit, stockQty, minQty, isTracked } = ingredient;
+  const minimumText =
+    minQty > 0 ? `Minimum ${formatAmount(minQty, unit)}` : 'No minimum';
   const isLow = isLowStock(ingredient);
   return (
     <ListRow
       icon={isLow ? TriangleAlert : name}
       tone={isLow ? 'danger' : 'neutral'}
       title={name}
-      caption={
-        minQty > 0 ? `Minimum ${formatAmount(minQty, unit)}` : 'No minimum'
-      }
-      value={formatAmount(stockQty, unit)}
+      caption={isTracked ? minimumText : 'Stock not tracked'}
+      value={isTracked ? formatAmount(stockQty, unit) : undefined}
       valueColor={isLow ? 'danger' : undefined}
       badge={isLow && <Badge label="Low" tone="danger" />}
       onPress={() =>

@@ -3,7 +3,9 @@ import {
   parsePricing,
   type IngredientForm,
 } from '../../domain/ingredients/ingredientForm';
+import { calculateCost } from '../../domain/ingredients/pricing';
 import type { Ingredient } from '../../domain/ingredients/records';
+import { getLargestUnit } from '../../domain/units';
 import { useMoney } from '../../hooks/useMoney';
 
 /** Returns the unit price that follows from the form's pack, such as "$0.74 per kg", or null. */
@@ -14,7 +16,16 @@ export function usePackUnitPrice(ingredient: Ingredient | null): string | null {
     control,
     compute: (form: IngredientForm) => parsePricing(form, ingredient),
   });
-  return pricing.ok && pricing.value.packPrice !== null
-    ? formatPrice(pricing.value)
-    : null;
+  if (
+    !pricing.ok ||
+    pricing.value.packPrice === null ||
+    pricing.value.packUnit === null
+  ) {
+    return null;
+  }
+  const priceUnit = getLargestUnit(pricing.value.packUnit);
+  return formatPrice({
+    unitPrice: calculateCost(pricing.value, 1, priceUnit),
+    priceUnit,
+  });
 }

@@ -63,7 +63,11 @@ export default function AddProductSheet({
   }
 
   return (
-    <Sheet title="Add product" onClose={onClose}>
+    <Sheet
+      title="Add product"
+      isDismissible={!methods.formState.isDirty}
+      onClose={onClose}
+    >
       <RecipeField
         recipes={recipes}
         recipeId={field.value}

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import ActionButton from '../../components/ActionButton';
@@ -30,16 +31,16 @@ export default function PlanRequirements({
       {subRecipes.length > 0 && (
         <Section title="Make first" caption="Summed over all products">
           <RowGroup>
-            {subRecipes.map(({ formula, factor }) => {
+            {subRecipes.map(({ formula, factor, isLogged }) => {
               const { recipe } = formula;
               const { qty, unit } = getSubRecipeOutput(formula);
               return (
                 <ListRow
                   key={recipe.id}
-                  icon={Layers}
-                  tone="warning"
+                  icon={isLogged ? Check : Layers}
+                  tone={isLogged ? 'success' : 'warning'}
                   title={recipe.name}
-                  caption="Tap to weigh out"
+                  caption={isLogged ? 'Logged' : 'Tap to weigh out'}
                   value={formatAmount(qty * factor, unit)}
                   onPress={() =>
                     openWeighOut(recipe, scaleByFactor(recipe, factor))
@@ -65,14 +66,18 @@ export default function PlanRequirements({
           <RowGroup>
             {ingredients.map(
               ({
-                ingredient: { id, name, unit, stockQty },
+                ingredient: { id, name, unit, stockQty, isTracked },
                 qty,
                 shortfall,
               }) => (
                 <ValueRow
                   key={id}
                   label={name}
-                  caption={`${formatAmount(stockQty, unit)} in stock`}
+                  caption={
+                    isTracked
+                      ? `${formatAmount(stockQty, unit)} in stock`
+                      : undefined
+                  }
                   value={formatAmount(qty, unit)}
                   badge={<ShortfallBadge shortfall={shortfall} unit={unit} />}
                 />

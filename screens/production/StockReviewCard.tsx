@@ -12,9 +12,11 @@ import {
 } from '../../domain/production/logForm';
 import {
   readStockBasis,
+  type StockBasis,
+} from '../../domain/production/stockBasis';
+import {
   reviewStock,
   shouldUpdateStock,
-  type StockBasis,
   type StockReviewLine,
 } from '../../domain/production/stockReview';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
@@ -33,13 +35,13 @@ function describeSwitch(
   const shortIngredients = appliedLines
     .filter(line => line.shortfall > 0)
     .map(line => line.ingredient);
-  if (isSubRecipe && !log?.deductedQuantity) {
+  if (isSubRecipe && !log?.tookStock) {
     return 'Other recipes use this one and take its ingredients when they are logged. Leave this off, or they are taken twice.';
   }
   if (shortIngredients.length > 0) {
     return `Short of ${joinNames(shortIngredients)}. You can still save; stock stops at 0.`;
   }
-  return log?.deductedQuantity
+  return log?.tookStock
     ? 'This batch took stock before your change.'
     : "Deducts this batch's ingredients.";
 }
@@ -49,11 +51,18 @@ export default function StockReviewCard({
 }: StockReviewCardProps): ReactElement | null {
   const { control, setValue } = useFormContext<LogForm>();
   const { takeFromStock } = useSettings();
-  const [recipeId, quantity, storedQuantity, stockChoice] = useWatch({
-    control,
-    name: ['recipeId', 'quantity', 'storedQuantity', 'stockChoice'],
-  });
-  const basis = useLiveQuery(readStockBasis, logId, recipeId);
+  const [recipeId, producedOn, quantity, storedQuantity, stockChoice] =
+    useWatch({
+      control,
+      name: [
+        'recipeId',
+        'producedOn',
+        'quantity',
+        'storedQuantity',
+        'stockChoice',
+      ],
+    });
+  const basis = useLiveQuery(readStockBasis, logId, recipeId, producedOn);
   if (!basis) {
     return null;
   }
@@ -64,7 +73,7 @@ export default function StockReviewCard({
         line => line.delta !== 0,
       )
     : [];
-  const isCorrection = Boolean(basis.log?.deductedQuantity);
+  const isCorrection = basis.log?.tookStock;
   if (
     isCorrection ? lines.length === 0 : !basis.recipe?.graph.ingredients.size
   ) {

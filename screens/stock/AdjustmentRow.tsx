@@ -32,6 +32,9 @@ interface AdjustmentRowProps {
 }
 
 function formatReason(adjustment: StockAdjustment): string {
+  if (adjustment.logId !== null && adjustment.delta > 0) {
+    return 'Returned';
+  }
   const reason = isCount(adjustment)
     ? 'Count'
     : REASON_LABELS[adjustment.reason];

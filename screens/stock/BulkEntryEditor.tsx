@@ -7,6 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import ActionButton from '../../components/ActionButton';
+import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
 import Typography from '../../components/Typography';
 import SearchableList from '../../components/SearchableList';
@@ -19,6 +20,7 @@ import {
   type BulkEntryKind,
   type BulkRow,
 } from '../../domain/stock/bulkEntry';
+import { formatCount } from '../../domain/text';
 import { useNameSearch } from '../../hooks/useNameSearch';
 import { useConfirm, useToast } from '../../hooks/useServices';
 import BulkEntryRow from './BulkEntryRow';
@@ -56,6 +58,11 @@ export default function BulkEntryEditor({
     [ingredients, kind, initialEntries],
   );
   const search = useNameSearch(sortedIngredients);
+  const leftovers = prefill
+    ? ingredients.filter(
+        ({ id }) => id in storedEntries && id in entries && !(id in prefill),
+      )
+    : [];
   const isSaving = useRef(false);
 
   const deferredEntries = useDeferredValue(entries);
@@ -129,6 +136,29 @@ export default function BulkEntryEditor({
         searchLabel="Search ingredients"
         search={search}
         renderItem={renderRow}
+        toolbar={
+          leftovers.length > 0 && (
+            <>
+              <Notice
+                tone="warning"
+                message={`${formatCount(leftovers.length, 'item')} from an unfinished delivery will be saved with this order.`}
+              />
+              <ActionButton
+                label="Keep only this order"
+                variant="text"
+                onPress={() =>
+                  leftovers.forEach(ingredient =>
+                    updateEntry(ingredient, {
+                      packs: '',
+                      loose: '',
+                      price: '',
+                    }),
+                  )
+                }
+              />
+            </>
+          )
+        }
       />
     </Screen>
   );

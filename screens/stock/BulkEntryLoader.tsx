@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Screen from '../../components/Screen';
-import { readIngredients } from '../../domain/ingredients/queries';
-import { readBulkEntries } from '../../domain/stock/bulkEntry';
+import { readTrackedIngredients } from '../../domain/ingredients/queries';
+import { resumeBulkEntries } from '../../domain/stock/bulkEntry';
 import { useInitialQuery } from '../../hooks/useInitialQuery';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import NoIngredientsMessage from '../inventory/NoIngredientsMessage';
@@ -15,8 +15,8 @@ type BulkEntryLoaderProps = Omit<
 export default function BulkEntryLoader(
   editorProps: BulkEntryLoaderProps,
 ): ReactElement {
-  const ingredients = useLiveQuery(readIngredients);
-  const storedEntries = useInitialQuery(readBulkEntries, editorProps.kind);
+  const ingredients = useLiveQuery(readTrackedIngredients);
+  const storedEntries = useInitialQuery(resumeBulkEntries, editorProps.kind);
   if (!ingredients?.length || !storedEntries) {
     return (
       <Screen title={editorProps.title}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import FieldRow from '../../components/fields/FieldRow';
 import TextField from '../../components/fields/TextField';
+import Notice from '../../components/Notice';
 import SplitRow from '../../components/SplitRow';
 import Typography from '../../components/Typography';
 import { formatAmount, formatSignedAmount } from '../../domain/amounts';
@@ -18,6 +19,7 @@ import {
 } from '../../domain/stock/bulkEntry';
 import { getDeliveryPriceUnit } from '../../domain/stock/delivery';
 import { joinDetails } from '../../domain/text';
+import { describeLaterMovements } from './describeLaterMovements';
 import type { UpdateEntry } from './useBulkEntries';
 
 interface BulkEntryRowProps {
@@ -56,6 +58,7 @@ function BulkEntryRow({
   const parsed = entry && parseBulkEntry(entry, ingredient);
   const qty = parsed?.ok ? parsed.value.qty : null;
   const currentPrice = pack ? packPrice : unitPrice;
+  const laterMovements = entry && describeLaterMovements(kind, entry, unit);
   const isDelivery = kind === 'delivery';
   const formatTotal = isDelivery ? formatSignedAmount : formatAmount;
 
@@ -70,7 +73,11 @@ function BulkEntryRow({
         placeholder={placeholder}
         isNumeric
         value={entry?.[field] ?? ''}
-        error={parsed?.ok === false ? parsed.fieldErrors[field] : undefined}
+        error={
+          parsed?.ok === false && field in parsed.fieldErrors
+            ? 'Check this'
+            : undefined
+        }
         onChangeText={text =>
           startTransition(() =>
             setEntry(onChange(ingredient, { [field]: text })),
@@ -115,6 +122,12 @@ function BulkEntryRow({
             currentPrice === null ? undefined : formatPriceNumber(currentPrice),
           )}
       </FieldRow>
+      {parsed?.ok === false && (
+        <Notice tone="danger" message={parsed.message} />
+      )}
+      {laterMovements ? (
+        <Notice tone="warning" message={laterMovements} />
+      ) : null}
     </View>
   );
 }

@@ -9,9 +9,6 @@ import {
 } from '../../domain/stock/bulkEntry';
 import { useDraftWriter } from '../../hooks/useDraftWriter';
 
-/** Longer than the gap between keystrokes, so that typing is not interrupted by writes. */
-const AUTOSAVE_DELAY_MS = 400;
-
 /** Returns the row's new entry, or undefined if the row is now blank. */
 export type UpdateEntry = (
   ingredient: Ingredient,
@@ -34,7 +31,7 @@ export function useBulkEntries(
 ): BulkEntriesState {
   const [entries, setEntries] = useState(initialEntries);
   const latestEntries = useRef(initialEntries);
-  const { scheduleWrite, flushWrite } = useDraftWriter(kind, AUTOSAVE_DELAY_MS);
+  const { scheduleWrite, flushWrite } = useDraftWriter(kind);
 
   const replaceEntries = useCallback(
     (newEntries: BulkEntries) => {

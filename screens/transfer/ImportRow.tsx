@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import Badge from '../../components/Badge';
+import Touchable from '../../components/Touchable';
 import Typography from '../../components/Typography';
 import {
   describeDifferences,
@@ -24,7 +25,7 @@ export default function ImportRow({
 }: ImportRowProps): ReactElement {
   const { currencySymbol } = useSettings();
   return (
-    <Pressable
+    <Touchable
       role="button"
       onPress={onPress}
       className="min-h-[72px] justify-center gap-1 py-3 active:opacity-60"
@@ -61,6 +62,6 @@ export default function ImportRow({
           </Typography>
         </>
       )}
-    </Pressable>
+    </Touchable>
   );
 }

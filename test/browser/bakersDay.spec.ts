@@ -135,6 +135,25 @@ test('the checklist starts a new day at midnight', async ({ app, page }) => {
   await expect(app.getText('0/9 done')).toBeVisible();
 });
 
+test('a double tap does not save the screen that the first tap opened', async ({
+  app,
+  page,
+}) => {
+  await app.openApp('/?sample');
+  await app.tapButtons('Recipes', /^Baguette/);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await app.tapButtons('Log Batch');
+  await expect(app.getControl('button', 'Save')).toBeVisible();
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+  await app.tapButtons('Back', 'Back', 'Back');
+  await expect(app.getControl('group', 'Baguette')).toContainText(
+    /Baguette\d+ baguettes/,
+  );
+});
+
 test('Save scrolls to the first error', async ({ app }) => {
   await app.openApp('/?sample');
   await app.tapButtons('Recipes', /^Croissant/, 'Edit');

@@ -5,6 +5,10 @@ import {
   type Locator,
   type Page,
 } from '@playwright/test';
+import {
+  DOUBLE_TAP_DELAY_MS,
+  DOUBLE_TAP_RADIUS,
+} from '../../components/isDoubleTap';
 
 type Name = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
@@ -12,6 +16,7 @@ type Role = Parameters<Page['getByRole']>[0];
 /** Drives the app as a user does, and counts the taps. Focusing a field is a tap; typing is not. */
 export class AppDriver {
   tapCount = 0;
+  private previousPoint = { x: 0, y: 0 };
   readonly page: Page;
 
   constructor(page: Page) {
@@ -46,7 +51,29 @@ export class AppDriver {
 
   async tapControl(role: Role, name: Name, scope?: Locator) {
     this.tapCount += 1;
-    await this.getControl(role, name, scope).click();
+    const control = this.getControl(role, name, scope);
+    await control.click({ trial: true });
+    const {
+      x = 0,
+      y = 0,
+      width = 0,
+      height = 0,
+    } = (await control.boundingBox()) ?? {};
+    const point = { x: x + width / 2, y: y + height / 2 };
+    // A script is faster than any user, so two taps at one point would count as a double tap.
+    if (
+      Math.hypot(
+        point.x - this.previousPoint.x,
+        point.y - this.previousPoint.y,
+      ) <
+      2 * DOUBLE_TAP_RADIUS
+    ) {
+      await this.page.waitForTimeout(DOUBLE_TAP_DELAY_MS);
+    }
+    await control.click();
+    if (role !== 'textbox') {
+      this.previousPoint = point;
+    }
   }
 
   async tapButtons(...names: Name[]) {

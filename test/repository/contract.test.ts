@@ -100,7 +100,7 @@ describe.each([
       { producedOn: { gte: '2027-03-02', lt: '2027-03-03' }, recipeId: null },
       [2, 5],
     ],
-    [{ deductedQuantity: { gte: 0 } }, []],
+    [{ recipeId: { gte: '' } }, []],
   ])('filters by %j', async (where, expectedQuantities) => {
     await saveLogs(5);
     const rows = await repository.list('productionLogs', {

@@ -68,7 +68,14 @@ const ACTIONS = {
   'repeat a plan': () => repeatPlan(TODAY, '2027-03-11'),
   'save an estimate': () =>
     saveEstimate(undefined, 'Job', {
-      products: [{ recipeId: croissant.id, scaleBy: 'multiplier', amount: 1 }],
+      products: [
+        {
+          recipeId: croissant.id,
+          scaleBy: 'multiplier',
+          servingsPerPiece: 1,
+          amount: 1,
+        },
+      ],
       overheads: [],
       marginPct: 30,
     }),

@@ -5,7 +5,7 @@ import { readPriceHistory } from '../../domain/ingredients/queries';
 import { readOrderList } from '../../domain/plan/orderList';
 import { readEarlierPlans } from '../../domain/plan/queries';
 import { readBakers, readLogs } from '../../domain/production/queries';
-import { readStockBasis } from '../../domain/production/stockReview';
+import { readStockBasis } from '../../domain/production/stockBasis';
 import { readChecklistReport } from '../../domain/reports/checklistReport';
 import { readIngredientReport } from '../../domain/reports/ingredientReport';
 import { readProductionReport } from '../../domain/reports/productionReport';

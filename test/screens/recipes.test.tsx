@@ -103,6 +103,25 @@ describe('the editor', () => {
     expect(getField('Name')).toHaveDisplayValue('Miche');
   });
 
+  test('keeps a half-typed recipe across a restart', async () => {
+    await pressButtons('New recipe');
+    await fillFields({ Name: 'Stollen' });
+    await restartApp(bakery);
+    await pressButtons('Unfinished recipe');
+    expect(getField('Name')).toHaveDisplayValue('Stollen');
+  });
+
+  test.each([[['Save']], [['Back', 'Discard']]])(
+    'leaves no draft after %j',
+    async buttons => {
+      await pressButtons('Loaf', 'Edit');
+      await fillFields({ Name: 'Miche' });
+      await restartApp(bakery);
+      await pressButtons('Unfinished recipe', ...buttons);
+      expect(await bakery.repository.count('drafts')).toBe(0);
+    },
+  );
+
   test('shows a cycle beside its line', async () => {
     await pressButtons('Pâte fermentée', 'Edit');
     await addLine('', 'Loaf', '5', 'Line 3');

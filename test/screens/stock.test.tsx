@@ -146,6 +146,15 @@ describe('a stocktake', () => {
   });
 });
 
+test('a resumed delivery warns of a count made since', async () => {
+  await pressButtons('Enter delivery');
+  await fillFields({ Packs: '2' });
+  await pressButtons('Back');
+  await act(() => bakery.saveIngredient({ name: 'Flour', stockQty: '60' }));
+  await pressButtons('Unfinished delivery');
+  expect(screen.getByText(/^Counted since you typed this/)).toBeOnTheScreen();
+});
+
 describe('the order list', () => {
   test('is shared as text', async () => {
     await pressButtons('What to order', 'Share');

@@ -1,5 +1,6 @@
 import { seedSampleBakery } from '../../dev/sample/seedSampleBakery';
 import { createDraft } from '../../domain/drafts/drafts';
+import { deleteIngredient } from '../../domain/ingredients/actions';
 import { createBakery } from './createBakery';
 import { openSqliteStore } from './sqlite';
 
@@ -10,5 +11,10 @@ export async function createSampleBakery(dbName?: string) {
   await seedSampleBakery(bakery.repository, bakery.setTime, now);
   bakery.setTime(now);
   await bakery.repository.save('drafts', createDraft('stocktake', {}));
+  const { id } = await bakery.saveIngredient({
+    name: 'Discontinued',
+    stockQty: '1',
+  });
+  await bakery.runAction(deleteIngredient(id));
   return bakery;
 }

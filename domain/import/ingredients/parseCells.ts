@@ -119,7 +119,7 @@ export function parseMoneyCell(
 }
 
 export function parseRoleCell(text: string): Result<IngredientRole> {
-  const role = ingredientSchema.entries.role.options.find(
+  const role = ingredientSchema.entries.role.wrapped.options.find(
     candidate => candidate === text.toLowerCase(),
   );
   return role ? succeed(role) : fail('Use flour, liquid or other');

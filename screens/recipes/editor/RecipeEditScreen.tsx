@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import Screen from '../../../components/Screen';
+import { readEditorDraft } from '../../../domain/recipes/editorDraft';
 import {
   readLineCatalog,
   readRecipeDetail,
@@ -18,20 +19,22 @@ export default function RecipeEditScreen({
   const { recipeId, draft } = route.params ?? {};
   const detail = useInitialQuery(readRecipeDetail, recipeId);
   const catalog = useInitialQuery(readLineCatalog);
+  const storedDraft = useInitialQuery(readEditorDraft, recipeId);
   const title = recipeId ? 'Edit recipe' : 'New recipe';
-  if (!catalog || detail === undefined) {
+  if (!catalog || detail === undefined || storedDraft === undefined) {
     return <Screen title={title} />;
   }
-  const defaultValues = detail
+  const unsavedValues = draft ?? storedDraft;
+  const savedValues = detail
     ? toRecipeForm(detail.graph, detail.formula.recipe.id)
-    : (draft ?? EMPTY_RECIPE_FORM);
+    : EMPTY_RECIPE_FORM;
   return (
     <RecipeEditor
       title={title}
       recipe={detail?.formula.recipe}
       catalog={catalog}
-      defaultValues={defaultValues}
-      isDraft={draft !== undefined}
+      defaultValues={unsavedValues ?? savedValues}
+      isDraft={unsavedValues !== null}
     />
   );
 }

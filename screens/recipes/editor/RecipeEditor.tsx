@@ -16,6 +16,7 @@ import type { Navigation } from '../../../navigation/types';
 import DeleteRecipeButton from './DeleteRecipeButton';
 import LineListEditor from './LineListEditor';
 import RecipeExtraFields from './RecipeExtraFields';
+import { useEditorDraft } from './useEditorDraft';
 
 interface RecipeEditorProps {
   title: string;
@@ -44,6 +45,7 @@ export default function RecipeEditor({
         ? navigation.goBack()
         : navigation.replace('RecipeDetail', { recipeId: saved.id }),
   });
+  useEditorDraft(recipe?.id, form.methods, isDraft);
   const { control } = form.methods;
   return (
     <FormScreen title={title} form={form} isInitiallyUnsaved={isDraft}>

@@ -25,6 +25,7 @@ export default function BakersPercentSection({
 }: BakersPercentSectionProps): ReactElement {
   const {
     basisGrams,
+    hasOwnFlour,
     totalFlourGrams,
     hydrationPct,
     prefermentedPct,
@@ -36,7 +37,7 @@ export default function BakersPercentSection({
       title="Baker's percent"
       caption={
         hasSubRecipes
-          ? "These count what is inside sub-recipes. The lines above are percents of the recipe's own flour."
+          ? `These count what is inside sub-recipes. The lines above are percents of ${hasOwnFlour ? "the recipe's own" : 'the overall'} flour.`
           : undefined
       }
     >

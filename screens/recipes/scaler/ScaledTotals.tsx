@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import ValueRow from '../../../components/ValueRow';
 import { formatAmount, formatWeighedAmount } from '../../../domain/amounts';
 import type { Formula } from '../../../domain/recipes/graph';
+import { getRetainedFraction } from '../../../domain/recipes/scale';
 import { calculateLineTotals } from '../../../domain/recipes/totals';
 import ScaledAmount from './ScaledAmount';
 import { useDisplayedScale } from './ScaleProvider';
@@ -18,12 +19,13 @@ export default function ScaledTotals({
   if (!scale) {
     return null;
   }
-  const { factor, quantity } = scale;
+  const { factor, quantity, lossPct } = scale;
   const { outputQty, outputUnit } = formula.recipe;
   const { grams, otherAmounts } = calculateLineTotals(formula.lines);
   const otherText = otherAmounts
     .map(({ qty, unit }) => formatAmount(qty * factor, unit))
     .join(' and ');
+  const pieceGrams = (grams * factor * getRetainedFraction(lossPct)) / quantity;
   const isPartial = otherAmounts.length > 0;
   return (
     <View className="border-t border-outline">
@@ -33,7 +35,7 @@ export default function ScaledTotals({
           caption={
             isPartial
               ? `Partial: leaves out ${otherText}`
-              : `${formatWeighedAmount((grams * factor) / quantity, 'g')} per piece`
+              : `${formatWeighedAmount(pieceGrams, 'g')} per piece${lossPct ? ', after loss' : ''}`
           }
           badge={<ScaledAmount baseQty={grams} unit="g" />}
         />

@@ -1,8 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import ScaledLineRow, { type ScaledLineRowProps } from './ScaledLineRow';
+import Touchable from '../../../components/Touchable';
 import WeighSubRecipeButton, {
   type WeighSubRecipeButtonProps,
 } from './WeighSubRecipeButton';
@@ -20,7 +21,7 @@ export default function SubRecipeRow({
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
-      <Pressable
+      <Touchable
         role="button"
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -30,7 +31,7 @@ export default function SubRecipeRow({
           {...rowProps}
           icon={isExpanded ? ChevronUp : ChevronDown}
         />
-      </Pressable>
+      </Touchable>
       {isExpanded && (
         <View className="mb-3 border-l-2 border-divider pl-3">
           {children}
