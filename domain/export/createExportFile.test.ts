@@ -36,7 +36,7 @@ test('a file is dated and starts with a byte order mark', async () => {
 test('decimal commas come with semicolons', async () => {
   await bakery.saveIngredient({ name: 'Épeautre', stockQty: '2.5' });
   expect(await exportLines('inventory', ',')).toEqual([
-    'Épeautre;kg;2,5;0;;;;;;;;other;',
+    'Épeautre;kg;2,5;0;;;;;;;;;',
   ]);
 });
 
