@@ -19,8 +19,8 @@ export const UNIT = `(?:${SUPPORTED_UNIT}|${UNSUPPORTED_UNIT}|${CONTAINER})${WOR
 export const MEASURE = `${APPROXIMATELY}?(?:${NUMBER}${TIMES})?${NUMBER}(?:${RANGE_SEPARATOR}${NUMBER})?[ -]?${UNIT_SIZE}${UNIT}\\.?`;
 
 const NEXT_MEASURE = `(?: ?(?:[-/=+;<]{1,2}|to|or|plus|and|minus|less))? ?${MEASURE}`;
-/** A conversion with its number or unit left out, as in "125g/4½" and "25ml/fl oz". */
-const PARTIAL_CONVERSION = ` ?/ ?(?:${NUMBER}(?= )|${UNIT})`;
+/** An incomplete or mistyped conversion: "125g/4½", "25ml/fl oz", "75g/2½z", "75ml/3f loz". */
+const PARTIAL_CONVERSION = ` ?/ ?(?:${NUMBER}[^\\d ,.()/-]{0,5}(?= )|${UNIT})|;? (?:l?oz|pints?|\\d+z)(?= )`;
 /** "(1 stick/113g)", "(400 g each)". */
 export const BRACKETED_MEASURE = ` ?\\(${MEASURE}[^()]*\\)`;
 

@@ -23,6 +23,7 @@ const MARKUP_REWRITES: Rewrite[] = [
   [/\b([1-9])[\u00a0\u2009\u202f](?=\d{3}\s)/g, '$1'],
   [/[‐-―−]/g, '-'],
   [/⁄/g, '/'],
+  [/&frac(\d)(\d);?/g, ' $1/$2'],
   [/[^\S\t]+/g, ' '],
   // Bullets, checkboxes and list numbers.
   [/^(?:[\s*+>#|•·‣⁃\u2190-\u2bff\uf0a7\uf0b7-]|\[[ x]?\]|o\t)+/i, ''],
@@ -61,7 +62,7 @@ const AMOUNT_REWRITES: Rewrite[] = [
   [new RegExp(`^(${AMOUNT}) ?(\\([^\\d()]*\\)) ?(/.*)`, 'i'), '$1$3 $2'],
   [new RegExp(`^(${MEASURE} ?\\(${MEASURE})(?= [^)]*$)`, 'i'), '$1)'],
   // "1lb and 5oz" is one measure.
-  [/(\d ?lbs?) and (?=[\d¼-¾]+ ?oz)/i, '$1 '],
+  [/(\d ?(?:lb|pt|pint)s?) and (?=[\d¼-¾ ]+(?:fl )?oz)/i, '$1 '],
   // "1 000 g".
   [/\b([1-9]\d?) (?=000\b|000[a-z])/gi, '$1'],
   // "1-1/2" and "1 and 1/2".
@@ -98,7 +99,7 @@ const AMOUNT_REWRITES: Rewrite[] = [
   // "2 400g tins", "2 (14 oz/397 g) cans" and "2 x tins 400g" become "2 x 400g tins".
   [
     new RegExp(
-      `^(\\d+) (?![¼-¾⅐-⅞]|\\d/)\\(?(${AMOUNT})\\)? (?=(?:${CONTAINER})\\b)`,
+      `^(\\d+|[¼-¾]) (?:(?:small|large) )?(?![¼-¾⅐-⅞]|\\d/)\\(?(${AMOUNT})\\)? (?=(?:${CONTAINER}|balls|fillets|pieces)\\b)`,
       'i',
     ),
     '$1 x $2 ',

@@ -17,8 +17,8 @@ const REMARK_START = new RegExp(
     ',(?!\\d)|[;:]| - |(?<=[a-z]{5})\\. ',
     ' (?=\\+|(?:plus|for|such as|preferably|ideally|at room|as needed|as required|if|optional)\\b)',
     ' (?=to (?:taste|serve|garnish|decorate|finish|dust|glaze|grease|coat|cover)\\b)',
-    ' (?=(?:mixed|dissolved|soaked|blended|beaten|made|cut|diluted) (?:with|in|into|from)\\b)',
-    ` (?=or (?!0+ )${NUMBER}(?: |${UNIT}))`,
+    ' (?=(?:mixed|dissolved|soaked|blended|beaten|made|cut|diluted|seasoned) (?:with|in|into|from)\\b)',
+    ` (?=or (?!0+ )${NUMBER}(?: |-\\d|${UNIT})|or,)`,
   ].join('|'),
   'gi',
 );
