@@ -75,8 +75,11 @@ function assignPackCountColumn(columns: SheetColumn[]): SheetColumn[] {
   }));
 }
 
-/** "Packaging" may hold the pack's size, and so may "Unit" on a price list, which has no stock figures. */
-function relabelPackColumns(labels: string[], examples: string[]): string[] {
+/**
+ * Rewrites headers whose meaning depends on the sheet. "Packaging" may hold the pack's size,
+ * and so may "Unit" on a price list. "Weight" beside a minimum is the stock.
+ */
+function relabelColumns(labels: string[], examples: string[]): string[] {
   const fields = recognizeHeader(labels).map(match => match.field);
   const isPriceList =
     !fields.includes('stockQty') && !fields.includes('minQty');
@@ -88,6 +91,13 @@ function relabelPackColumns(labels: string[], examples: string[]): string[] {
       !fields.includes('packQty')
     ) {
       return FIELD_LABELS.packQty;
+    }
+    if (
+      /^(?:weight|volume)\b/i.test(label) &&
+      fields.includes('minQty') &&
+      !fields.includes('stockQty')
+    ) {
+      return label.replace(/^\w+/, FIELD_LABELS.stockQty);
     }
     if (!isPriceList || fields[index] !== 'unit') {
       return label;
@@ -114,7 +124,7 @@ export function recognizeColumns(
   const examples = labels.map((_, index) =>
     toCellText(rows.find(row => hasContent(row.cells[index]))?.cells[index]),
   );
-  const matches = recognizeHeader(relabelPackColumns(labels, examples));
+  const matches = recognizeHeader(relabelColumns(labels, examples));
   const columns = assignNameColumn(
     matches.map((match, index) => ({
       ...match,

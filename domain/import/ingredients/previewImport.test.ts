@@ -52,6 +52,10 @@ describe('a new ingredient', () => {
     ],
     ['Name,Quantity,Price\nRye,25 kg,1.20', { stockQty: 25, unitPrice: 1.2 }],
     ['Name,Pack size,Stock\nRye,25 kg,4 x 25 kg', { stockQty: 100 }],
+    [
+      'Name,Weight (kg),Minimum,Price\nRye,25,5,1.20',
+      { stockQty: 25, unitPrice: 1.2 },
+    ],
     ['Name,Unit,Stock\nEggs,pcs,30', { unit: 'unit', stockQty: 30 }],
     [
       'Name,Unit,Stock,Price\nEggs,dozen,2,3',
@@ -185,6 +189,13 @@ describe('a problem row', () => {
   ])('%j names its cause', async (text, message) => {
     const rows = await previewText(text);
     expect(describeProblem(rows.at(-1).problem)).toContain(message);
+  });
+
+  test('stays a problem under a default unit when it is a group heading', async () => {
+    const rows = await previewText('Name,Stock\nBUTTER,\nButter,5', {
+      defaultUnit: 'kg',
+    });
+    expect(rows.map(row => row.status)).toEqual(['problem', 'new']);
   });
 
   test('is read again after an edit', async () => {

@@ -13,6 +13,7 @@ import type { SheetFormat } from './parseRow';
 import { resolveValues } from './resolveValues';
 import {
   getRowFields,
+  hasOneCell,
   inferSheetDecimalMark,
   isWiderThanHeader,
   type IngredientSheet,
@@ -44,6 +45,8 @@ export type RowStatus = PreviewRow['status'];
 
 const TOO_WIDE_MESSAGE =
   'This row has more cells than the headings. Check that each value is in the right place';
+const HEADING_MESSAGE =
+  'This row looks like a heading. To import it, give a unit';
 
 export function createImportRequest(sheet: IngredientSheet): ImportRequest {
   return { sheet, edits: {}, defaultUnit: null };
@@ -107,6 +110,8 @@ export function previewImport(
   const storedByName = new Map(
     ingredients.map(ingredient => [toNameKey(ingredient.name), ingredient]),
   );
+  const isListOfNames =
+    sheet.rows.filter(hasOneCell).length > sheet.rows.length / 2;
   const rowNumbersByName = new Map<string, number>();
 
   function previewRow(row: SheetRow, fields: RowFields): RowOutcome {
@@ -127,8 +132,13 @@ export function previewImport(
       const message = `Already on row ${firstRowNumber}. Rename or skip one of them`;
       return { status: 'problem', problem: failField('name', message) };
     }
+    const stored = storedByName.get(nameKey) ?? null;
+    // Checked first, or the default unit would turn "DAIRY" into an ingredient.
+    if (!stored && !edit && !isListOfNames && hasOneCell(row)) {
+      return { status: 'problem', problem: failField('unit', HEADING_MESSAGE) };
+    }
     rowNumbersByName.set(nameKey, row.rowNumber);
-    return resolveOutcome(fields, storedByName.get(nameKey) ?? null, format);
+    return resolveOutcome(fields, stored, format);
   }
 
   return mapInChunks(

@@ -17,7 +17,7 @@ export interface AmbiguousQuantity {
 
 const PRICE_FIELDS = { stockQty: 'unitPrice', packQty: 'packPrice' } as const;
 const PLAIN_QUANTITY_HEADER =
-  /^(?:qty|quantity|amount|menge|qte|quantite|cantidad|quantita)\.?(?: ?\(.*)?$/;
+  /^(?:qty|quantity|amount|weight|volume|menge|qte|quantite|cantidad|quantita)\.?(?: ?\(.*)?$/;
 const AMOUNT_FIELDS = [
   'stockQty',
   'minQty',

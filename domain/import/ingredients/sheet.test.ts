@@ -1,3 +1,4 @@
+import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import { zipSync } from 'fflate';
 import { createWorkbook } from '../../../test/support/createWorkbook';
 import {
@@ -77,6 +78,12 @@ test.each([
     Buffer.from(`Item,Price\n${encoded},2`, 'latin1'),
   );
   expect(fields.name).toBe(name);
+});
+
+test('decodes Cyrillic in Windows-1251', async () => {
+  const name = 'Мука пшеничная высшего сорта для хлеба';
+  const bytes = createSinglebyteEncoder('windows-1251')(`Name\n${name}`);
+  expect(await readFields(bytes)).toEqual([{ name }]);
 });
 
 test('without a header, finds the column of units', async () => {

@@ -89,6 +89,10 @@ export function isWiderThanHeader(
   return headerWidth > 0 && cells.slice(headerWidth).some(hasContent);
 }
 
+export function hasOneCell({ cells }: SheetRow): boolean {
+  return cells.filter(hasContent).length === 1;
+}
+
 export function inferSheetDecimalMark({
   columns,
   rows,
