@@ -37,18 +37,29 @@ export default function ScrollContent({
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewport = useRef({ offset: 0, height: 0 });
+  const [activeViews] = useState(() => new Set<View>());
+
+  async function revealView(view: View): Promise<void> {
+    const { top, bottom } = await measureBounds(view, contentRef.current);
+    const { offset, height } = viewport.current;
+    const y = Math.min(top, bottom + GUTTER - height);
+    if (height > 0 && y > offset) {
+      scrollRef.current?.scrollTo({ y });
+    }
+  }
+
   const [controls] = useState<ScrollControls>(() => ({
     invalidFields: new Set(),
     viewportListeners: new Set(),
     measureOffset: async view =>
       (await measureBounds(view, contentRef.current)).top -
       viewport.current.offset,
-    async revealView(view) {
-      const { bottom } = await measureBounds(view, contentRef.current);
-      const y = bottom + GUTTER - viewport.current.height;
-      if (y > viewport.current.offset) {
-        scrollRef.current?.scrollTo({ y });
-      }
+    keepViewVisible(view) {
+      activeViews.add(view);
+      revealView(view);
+      return () => {
+        activeViews.delete(view);
+      };
     },
   }));
 
@@ -87,6 +98,7 @@ export default function ScrollContent({
       }}
       onLayout={event => {
         viewport.current.height = event.nativeEvent.layout.height;
+        activeViews.forEach(revealView);
       }}
       className="flex-1"
     >

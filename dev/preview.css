@@ -32,9 +32,6 @@ input:focus-visible,
 textarea:focus-visible {
   outline: none;
 }
-div:has(> input:focus-visible, > textarea:focus-visible) {
-  border-color: var(--color-brand);
-}
 
 /* A covered screen keeps its layout, as on a phone. At zero height, a list would mount every row. */
 [aria-hidden='true'][style*='display: none'] {

@@ -18,8 +18,8 @@ export interface FieldProps {
 }
 
 interface FieldFrameProps extends FieldProps, PropsWithChildren {
-  /** Scrolls the whole field into view when it becomes true. */
-  isExpanded?: boolean;
+  /** Keeps the whole field in view while it is focused or its list is open. */
+  isActive?: boolean;
 }
 
 /** The label above a control, and its error or hint below. */
@@ -28,17 +28,17 @@ export default function FieldFrame({
   hint,
   error,
   className,
-  isExpanded = false,
+  isActive = false,
   children,
 }: FieldFrameProps): ReactElement {
   const frameRef = useRef<View>(null);
   const scroll = useContext(ScrollContext);
 
   useEffect(() => {
-    if (isExpanded && frameRef.current) {
-      scroll?.revealView(frameRef.current);
+    if (isActive && frameRef.current) {
+      return scroll?.keepViewVisible(frameRef.current);
     }
-  }, [isExpanded, scroll]);
+  }, [isActive, scroll]);
 
   useEffect(() => {
     const frame = frameRef.current;

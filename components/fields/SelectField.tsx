@@ -15,7 +15,7 @@ export default function SelectField<T extends string>({
   const [isOpen, setIsOpen] = useState(false);
   const { label, error } = frameProps;
   return (
-    <FieldFrame {...frameProps} isExpanded={isOpen}>
+    <FieldFrame {...frameProps} isActive={isOpen}>
       <FieldButton
         label={label}
         text={options.find(option => option.value === value)?.label}

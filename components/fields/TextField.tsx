@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import Typography from '../Typography';
@@ -33,13 +33,27 @@ export default function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <FieldFrame label={label} hint={hint} error={error} className={className}>
-      <View className={clsx('flex-row items-center', getFieldClasses(error))}>
+    <FieldFrame
+      label={label}
+      hint={hint}
+      error={error}
+      className={className}
+      isActive={isFocused}
+    >
+      <View
+        className={clsx(
+          'flex-row items-center',
+          getFieldClasses(error, isFocused),
+        )}
+      >
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
           multiline={multiline}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
           textAlignVertical={multiline ? 'top' : 'center'}
           returnKeyType={multiline ? 'default' : 'done'}
           autoComplete="off"

@@ -1,8 +1,12 @@
 import clsx from 'clsx';
 
-export function getFieldClasses(error: string | undefined): string {
+export function getFieldClasses(
+  error: string | undefined,
+  isFocused = false,
+): string {
+  const borderClass = isFocused ? 'border-brand' : 'border-outline';
   return clsx(
     'min-h-[52px] rounded-field border bg-card',
-    error ? 'border-danger' : 'border-outline',
+    error ? 'border-danger' : borderClass,
   );
 }

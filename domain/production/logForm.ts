@@ -126,10 +126,7 @@ export function parseLogForm(
 ): Result<{ values: LogValues; stockChoice: StockChoice }> {
   const values = combineFields<LogValues>({
     recipeId: succeed(form.recipeId),
-    productName: parseName(
-      form.productName,
-      'Choose a recipe or enter a product name',
-    ),
+    productName: parseName(form.productName, 'Enter a product name'),
     quantity: parseLogQuantity(form),
     yieldLabel: parseLabel(form.yieldLabel),
     producedOn:

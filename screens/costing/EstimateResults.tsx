@@ -17,7 +17,11 @@ export default function EstimateResults(): ReactElement | null {
         <CostBreakdownSection graph={graph} costs={costs} />
       )}
       {costs.products.map((product, index) => (
-        <LineCostSection key={index} graph={graph} product={product} />
+        <LineCostSection
+          key={`${index}/${product.recipeId}`}
+          graph={graph}
+          product={product}
+        />
       ))}
     </>
   );
