@@ -8,7 +8,7 @@ import {
 } from './units';
 
 /** Rounds before choosing the unit, so that 999.996 g is shown as 1 kg. */
-export function toDisplayAmount(qty: number, unit: Unit): Amount {
+function toDisplayAmount(qty: number, unit: Unit): Amount {
   const smallestUnit = getSmallestUnit(unit);
   const isLarge = roundDecimal(convertQty(qty, unit, smallestUnit), 2) >= 1000;
   const displayUnit = isLarge ? getLargestUnit(unit) : smallestUnit;

@@ -5,7 +5,7 @@ export function sumBy<T>(
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
-export type NonEmptyArray<T> = [T, ...T[]];
+type NonEmptyArray<T> = [T, ...T[]];
 
 /** Groups keep the order in which their keys first appear. */
 export function groupBy<T, K>(

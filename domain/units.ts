@@ -2,7 +2,7 @@ import { fail, succeed, type Result } from './result';
 
 export const UNITS = ['g', 'kg', 'ml', 'l', 'unit'] as const;
 export type Unit = (typeof UNITS)[number];
-export type UnitFamily = 'mass' | 'volume' | 'count';
+type UnitFamily = 'mass' | 'volume' | 'count';
 
 export interface Amount {
   qty: number;

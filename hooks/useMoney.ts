@@ -3,7 +3,7 @@ import type { CostTotal, Price } from '../domain/ingredients/pricing';
 import { formatMoney, formatUnitPrice } from '../domain/money';
 import { useSettings } from './useServices';
 
-export interface MoneyFormatters {
+interface MoneyFormatters {
   formatMoney: (value: number) => string;
   formatPrice: (price: Price) => string;
   /** A cost of which no part is known reads "no price" rather than 0. */

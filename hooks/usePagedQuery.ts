@@ -4,7 +4,7 @@ import type { Page, Reader } from '../domain/storage/reader';
 import { useRepository } from './useServices';
 import { useStableValue } from './useStableValue';
 
-export const PAGE_SIZE = 40;
+const PAGE_SIZE = 40;
 
 interface PagedRows<R> {
   /** Undefined until the first page has been read. */

@@ -7,9 +7,7 @@ export function toWriteFailure(error: unknown): Failure {
   return fail("Couldn't save — try again");
 }
 
-export type RunWrite = <T>(
-  write: () => Promise<Result<T>>,
-) => Promise<Result<T>>;
+type RunWrite = <T>(write: () => Promise<Result<T>>) => Promise<Result<T>>;
 
 /** Turns a rejected write into a failure, and shows any failure that belongs to no field as a toast. */
 export function useWrite(): RunWrite {

@@ -5,7 +5,7 @@ import type { Repository } from './repository';
  * `unreadable`: opening or reading the file failed.
  * `unavailable`: the native database driver is missing.
  */
-export type StorageErrorCode = 'incompatible' | 'unreadable' | 'unavailable';
+type StorageErrorCode = 'incompatible' | 'unreadable' | 'unavailable';
 
 export class StorageError extends Error {
   readonly code: StorageErrorCode;

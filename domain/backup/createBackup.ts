@@ -23,7 +23,7 @@ import type { ReportProgress } from '../progress';
 
 const COMPRESSION_LEVEL = 3;
 
-export interface BackupFile {
+interface BackupFile {
   name: string;
   bytes: Uint8Array;
   createdAt: string;

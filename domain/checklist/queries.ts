@@ -33,7 +33,7 @@ function isTaskShown(
   );
 }
 
-export function getTitleOnDay(task: ChecklistTask, day: Day): string {
+function getTitleOnDay(task: ChecklistTask, day: Day): string {
   return (
     task.formerTitles.find(({ replacedOn }) => day < replacedOn)?.title ??
     task.title

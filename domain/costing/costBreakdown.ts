@@ -4,9 +4,9 @@ import { expandRecipes } from '../recipes/expandRecipes';
 import type { RecipeGraph } from '../recipes/graph';
 import type { EstimateCosts } from './calculateEstimate';
 
-export const MAX_COST_SHARES = 5;
+const MAX_COST_SHARES = 5;
 
-export interface CostShare {
+interface CostShare {
   label: string;
   cost: number;
 }

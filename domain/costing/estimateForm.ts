@@ -174,7 +174,7 @@ function parseOverhead(form: OverheadForm): Result<OverheadInput | null> {
   });
 }
 
-export type EstimateSections = {
+type EstimateSections = {
   [K in keyof EstimateInput]: Result<EstimateInput[K]>;
 };
 

@@ -11,7 +11,7 @@ import {
 import { readBulkEntries, type BulkEntryKind } from '../stock/bulkEntry';
 import type { Reader } from '../storage/reader';
 
-export interface UnfinishedWork {
+interface UnfinishedWork {
   weighOuts: (WeighOut & { recipe: Recipe })[];
   bulkEntries: { kind: BulkEntryKind; itemCount: number }[];
   /** `recipeId` is undefined for a new recipe. */

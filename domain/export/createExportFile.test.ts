@@ -36,7 +36,7 @@ test('a file is dated and starts with a byte order mark', async () => {
 test('decimal commas come with semicolons', async () => {
   await bakery.saveIngredient({ name: 'Épeautre', stockQty: '2.5' });
   expect(await exportLines('inventory', ',')).toEqual([
-    'Épeautre;kg;2,5;0;;;;;;;;;',
+    'Épeautre;kg;2,5;0;;;;;;;;;;yes',
   ]);
 });
 
@@ -124,7 +124,8 @@ describe('an exported inventory', () => {
       packQty: number,
       packPrice: optionalNumber,
       supplier: text,
-      role: fc.constantFrom('other', 'flour', 'liquid'),
+      role: fc.constantFrom(null, 'other', 'flour', 'liquid'),
+      isTracked: fc.boolean(),
       allergens: fc.option(fc.subarray(ALLERGENS)),
     })
     .map(values => ({

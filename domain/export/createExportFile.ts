@@ -22,13 +22,13 @@ const EXPORTERS = {
 
 export type ExportKind = keyof typeof EXPORTERS;
 
-export interface ExportOptions {
+interface ExportOptions {
   today: Day;
   decimalMark: DecimalMark;
   reportProgress?: ReportProgress;
 }
 
-export interface ExportFile {
+interface ExportFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array;

@@ -5,11 +5,13 @@ import {
   groupBy,
   indexById,
   sortByPosition,
-  sumBy,
   splitIntoChunks,
 } from '../collections';
 import { countDays, formatTime, listDays, toDay, type Day } from '../days';
-import { formatAllergensCell } from '../import/ingredients/differences';
+import {
+  formatAllergensCell,
+  formatBooleanCell,
+} from '../import/ingredients/differences';
 import { FIELD_LABELS, IMPORT_FIELDS } from '../import/ingredients/fields';
 import { readIngredients } from '../ingredients/queries';
 import { removeFloatNoise } from '../numbers/formatNumber';
@@ -33,7 +35,7 @@ interface Exporter {
   exportRows: (context: ExportContext) => Promise<void>;
 }
 
-export const RECIPES_PER_PAGE = 50;
+const RECIPES_PER_PAGE = 50;
 const DAYS_PER_PAGE = 30;
 const STATUS_LABELS: Record<StockAdjustment['status'], string> = {
   applied: '',
@@ -59,13 +61,14 @@ export const inventoryExporter: Exporter = {
       PAGE_SIZE,
     );
     await writeChunks(context, chunks, ingredients =>
-      ingredients.map(ingredient =>
-        IMPORT_FIELDS.map(field =>
-          field === 'allergens'
-            ? formatAllergensCell(ingredient.allergens)
-            : ingredient[field],
-        ),
-      ),
+      ingredients.map(ingredient => {
+        const cells = {
+          ...ingredient,
+          allergens: formatAllergensCell(ingredient.allergens),
+          isTracked: formatBooleanCell(ingredient.isTracked),
+        };
+        return IMPORT_FIELDS.map(field => cells[field]);
+      }),
     );
   },
 };
@@ -169,8 +172,10 @@ export const stockHistoryExporter: Exporter = {
     'Status',
   ],
   async exportRows({ reader, writeRows }) {
-    const ingredients = await reader.list('ingredients');
-    const ingredientsById = indexById(ingredients);
+    const ingredientsById = indexById([
+      ...(await reader.list('ingredients')),
+      ...(await reader.list('deletedIngredients')),
+    ]);
     const toRow = (adjustment: StockAdjustment): CsvRow => [
       ingredientsById.get(adjustment.ingredientId)?.name,
       toDay(new Date(adjustment.at)),
@@ -184,7 +189,7 @@ export const stockHistoryExporter: Exporter = {
       STATUS_LABELS[adjustment.status],
     ];
 
-    const totalCount = sumBy(ingredients, ({ lastSequence }) => lastSequence);
+    const totalCount = await reader.count('stockAdjustments');
     const orderBy = ['ingredientId', 'sequence'] as const;
     let rowCount = 0;
     await forEachPage(reader, 'stockAdjustments', orderBy, adjustments => {

@@ -29,7 +29,7 @@ export const DEFAULT_INGREDIENT_VALUES: IngredientValues = {
   allergens: null,
 };
 
-export interface IngredientUpdate {
+interface IngredientUpdate {
   ingredient: Ingredient;
   changes: Change[];
   /** True when an earlier price was replaced, as opposed to a first price being set. */

@@ -46,7 +46,7 @@ export interface IngredientForm {
   allergens: Allergen[] | null;
 }
 
-export type PricingForm = Pick<
+type PricingForm = Pick<
   IngredientForm,
   'unit' | 'unitPrice' | 'priceUnit' | 'packQty' | 'packUnit' | 'packPrice'
 >;

@@ -40,7 +40,7 @@ export function formatFixed(value: number, decimals: number): string {
 }
 
 /** Formats with at most `decimals` fraction digits. */
-export function formatTrimmed(value: number, decimals: number): string {
+function formatTrimmed(value: number, decimals: number): string {
   const text = formatFixed(value, decimals);
   return decimals === 0 ? text : text.replace(/\.?0+$/, '');
 }

@@ -8,7 +8,7 @@ const MAX_TEXT_LENGTH = 40;
 
 export type DecimalMark = '.' | ',';
 
-export interface NumberFormat {
+interface NumberFormat {
   /** True where `1.500` could mean 1500, as for grams and millilitres. */
   pointMayGroup?: boolean;
   /** Resolves `1,500` and `1.500` when the source's convention is known. */

@@ -126,7 +126,7 @@ export async function readPlan(
   return { ...expansion, products, subRecipes, ingredients };
 }
 
-export interface EarlierPlan {
+interface EarlierPlan {
   day: Day;
   products: PlannedProduct[];
 }

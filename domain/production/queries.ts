@@ -11,7 +11,7 @@ export interface LogFilter {
   bakerKey?: string;
 }
 
-export interface Baker {
+interface Baker {
   key: string;
   /** As spelled in the baker's latest entry. */
   name: string;

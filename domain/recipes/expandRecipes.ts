@@ -9,7 +9,7 @@ import {
   type RecipeGraph,
 } from './graph';
 
-export interface ScaledRecipe {
+interface ScaledRecipe {
   recipeId: string;
   factor: number;
 }

@@ -63,7 +63,7 @@ export async function readRecipeGraph(
   return { formulas, ingredients: indexById(ingredients) };
 }
 
-export function listSubRecipeIds(lines: readonly RecipeLine[]): string[] {
+function listSubRecipeIds(lines: readonly RecipeLine[]): string[] {
   return getDistinct(lines.map(line => line.subRecipeId));
 }
 

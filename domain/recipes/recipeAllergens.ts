@@ -3,7 +3,7 @@ import type { Ingredient } from '../ingredients/records';
 import { expandRecipes } from './expandRecipes';
 import type { RecipeGraph } from './graph';
 
-export interface RecipeAllergens {
+interface RecipeAllergens {
   found: { allergen: Allergen; sources: Ingredient[] }[];
   /** Unchecked ingredients and free-text lines. If there are any, `found` is incomplete. */
   uncheckedNames: string[];

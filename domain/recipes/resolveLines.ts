@@ -24,7 +24,7 @@ import {
   type RecipeLine,
 } from './records';
 
-export interface ResolveContext {
+interface ResolveContext {
   recipe: Recipe;
   /** Holds every ingredient and sub-recipe that the lines link. */
   graph: RecipeGraph;

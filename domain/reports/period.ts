@@ -13,7 +13,7 @@ import {
 } from '../days';
 import { fail, succeed, type Result } from '../result';
 
-export const MAX_REPORT_DAY_COUNT = 366;
+const MAX_REPORT_DAY_COUNT = 366;
 
 export type PeriodKind = 'week' | 'month';
 

@@ -14,7 +14,7 @@ import {
 
 export const DELETE_CONFIRMATION = 'DELETE';
 
-export interface SettingsForm {
+interface SettingsForm {
   currencySymbol: string;
   defaultMarginPct: string;
 }

@@ -41,7 +41,7 @@ export type BulkEntryText = Pick<BulkEntry, 'packs' | 'loose' | 'price'>;
 /** Non-blank rows, keyed by ingredient id. */
 export type BulkEntries = Record<string, BulkEntry>;
 
-export interface ParsedBulkEntry {
+interface ParsedBulkEntry {
   /** Packs plus loose, in the stock unit. Null if only a price was typed. */
   qty: number | null;
   price: number | null;
@@ -182,7 +182,7 @@ export interface BulkRow extends ParsedBulkEntry {
 }
 
 /** Parses the rows of `ingredients` that have an entry, keyed by ingredient id. */
-export function parseBulkRows(
+function parseBulkRows(
   entries: BulkEntries,
   ingredients: readonly Ingredient[],
 ): Record<string, Result<BulkRow>> {

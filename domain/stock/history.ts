@@ -15,7 +15,7 @@ import { getPhysicalDelta } from './ledger';
 import { snapStock } from './levels';
 import type { StockAdjustment } from './records';
 
-export const TREND_DAY_COUNT = 28;
+const TREND_DAY_COUNT = 28;
 const TREND_PAGE_SIZE = 30;
 /** One day of use says too little about the daily rate. */
 const MIN_USAGE_DAY_COUNT = 2;

@@ -8,12 +8,12 @@ import { calculateShortfall, snapStock } from './levels';
 import type { StockAdjustment } from './records';
 
 /** `delta` is the requested change. The optional fields override the adjustment's defaults. */
-export type StockMovement = Pick<StockAdjustment, 'delta' | 'reason'> &
+type StockMovement = Pick<StockAdjustment, 'delta' | 'reason'> &
   Partial<
     Omit<StockAdjustment, 'id' | 'ingredientId' | 'sequence' | 'balance' | 'at'>
   >;
 
-export interface LedgerEntry {
+interface LedgerEntry {
   /** The ingredient after the adjustment. */
   ingredient: Ingredient;
   adjustment: StockAdjustment;

@@ -15,7 +15,7 @@ import {
 import { readLaterMovements } from './laterMovements';
 import { recordCount, toLedgerChanges } from './ledger';
 
-export interface StocktakeSummary {
+interface StocktakeSummary {
   varianceValue: CostTotal;
   /** The value of all stock once the count is saved. */
   stockValue: CostTotal;

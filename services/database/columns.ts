@@ -8,7 +8,7 @@ import {
 export type ColumnValue = string | number | boolean | null;
 export type RawRow = Record<string, ColumnValue>;
 
-export interface Column {
+interface Column {
   name: string;
   type: 'string' | 'number' | 'boolean' | 'json';
   isOptional: boolean;

@@ -1,6 +1,6 @@
 import type { Row, TableName } from '../../domain/storage/tables';
 
-export const INDEXES: { [T in TableName]?: (keyof Row<T>)[][] } = {
+const INDEXES: { [T in TableName]?: (keyof Row<T>)[][] } = {
   priceChanges: [['ingredientId', 'at', 'id']],
   stockAdjustments: [['ingredientId', 'sequence'], ['day'], ['logId']],
   recipeLines: [['recipeId'], ['ingredientId'], ['subRecipeId']],

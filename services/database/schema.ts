@@ -3,7 +3,7 @@ import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import { TABLE_NAMES, type TableName } from '../../domain/storage/tables';
 import { COLUMNS } from './columns';
 
-export function createTableSchema(table: TableName): TableSchema {
+function createTableSchema(table: TableName): TableSchema {
   return tableSchema({
     name: table,
     columns: COLUMNS[table]

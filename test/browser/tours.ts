@@ -1,7 +1,7 @@
 import type { AppDriver } from './fixtures';
 
 /** Called on each screen and sheet of a tour. */
-export type InspectScreen = (name: string) => Promise<void>;
+type InspectScreen = (name: string) => Promise<void>;
 type Tour = (app: AppDriver, inspectScreen: InspectScreen) => Promise<void>;
 type Step = [screenName: string, ...buttons: (string | RegExp)[]];
 

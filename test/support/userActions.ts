@@ -23,7 +23,7 @@ export function getGroup(label: string) {
   return within(screen.getByLabelText(label));
 }
 
-export function getRow(label: string) {
+function getRow(label: string) {
   return screen.getAllByTestId(`row:${label}`)[0];
 }
 

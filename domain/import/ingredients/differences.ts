@@ -13,7 +13,7 @@ import {
   type ImportField,
 } from './fields';
 
-export interface Difference {
+interface Difference {
   label: string;
   before: string;
   after: string;
@@ -27,6 +27,10 @@ export function formatAllergensCell(allergens: Allergen[] | null): string {
     key => ALLERGEN_LABELS[key],
   );
   return labels.join(', ') || NO_ALLERGENS_WORD;
+}
+
+export function formatBooleanCell(value: boolean): string {
+  return value ? 'yes' : 'no';
 }
 
 function isChanged(
@@ -96,6 +100,8 @@ function formatField(
       return packPrice === null ? '' : formatMoney(packPrice, currencySymbol);
     case 'allergens':
       return formatAllergensCell(values.allergens);
+    case 'isTracked':
+      return formatBooleanCell(values.isTracked);
     default:
       return values[field] ?? '';
   }

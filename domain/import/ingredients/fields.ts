@@ -13,6 +13,7 @@ export const FIELD_LABELS = {
   supplier: 'Supplier',
   role: 'Counts as',
   allergens: 'Allergens',
+  isTracked: 'Track stock',
 };
 
 export type ImportField = keyof typeof FIELD_LABELS;

@@ -118,6 +118,13 @@ export function parseMoneyCell(
   return parseNonNegative(numberText, { decimalMark });
 }
 
+export function parseBooleanCell(text: string): Result<boolean> {
+  const word = text.toLowerCase();
+  return word === 'yes' || word === 'no'
+    ? succeed(word === 'yes')
+    : fail('Use yes or no');
+}
+
 export function parseRoleCell(text: string): Result<IngredientRole> {
   const role = ingredientSchema.entries.role.wrapped.options.find(
     candidate => candidate === text.toLowerCase(),

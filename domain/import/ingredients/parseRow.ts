@@ -12,6 +12,7 @@ import {
   parseMoneyCell,
   parsePriceUnitCell,
   parseQuantityCell,
+  parseBooleanCell,
   parseRoleCell,
   parseUnitCell,
   splitPriceCell,
@@ -42,6 +43,7 @@ export interface ParsedRow {
   packPrice: number | undefined;
   supplier: string | undefined;
   role: IngredientRole | undefined;
+  isTracked: boolean | undefined;
   allergens: Allergen[] | undefined;
 }
 
@@ -154,6 +156,7 @@ export function parseRow(
     packPrice: parseIfFilled(fields.packPrice, parseMoney),
     supplier: parseIfFilled(fields.supplier, parseLabel),
     role: parseIfFilled(fields.role, parseRoleCell),
+    isTracked: parseIfFilled(fields.isTracked, parseBooleanCell),
     allergens: parseIfFilled(fields.allergens, parseAllergensCell),
   });
   // A cell such as "5 lb" names the cause better than the missing row unit does.

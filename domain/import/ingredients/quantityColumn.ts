@@ -7,9 +7,9 @@ import { isPlainPriceHeader } from './recognizeHeader';
 import type { SheetRow } from './splitTable';
 
 /** "Quantity, Price" heads stock and a unit price, or a pack and its price. */
-export type QuantityField = Extract<ImportField, 'stockQty' | 'packQty'>;
+type QuantityField = Extract<ImportField, 'stockQty' | 'packQty'>;
 
-export interface AmbiguousQuantity {
+interface AmbiguousQuantity {
   field: QuantityField;
   quantityIndex: number;
   priceIndex: number;

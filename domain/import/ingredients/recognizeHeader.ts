@@ -86,6 +86,7 @@ const HEADER_SOURCES: [HeaderKind, string][] = [
     '(supplier|vendor)( name)?|lieferant|fournisseur|proveedor|fornitore|leverancier',
   ],
   ['role', 'counts as'],
+  ['isTracked', 'track stock'],
   ['allergens', 'allergene?s?'],
 ];
 const HEADER_PATTERNS = HEADER_SOURCES.map(

@@ -70,7 +70,7 @@ export function resolveValues(
     minQty: resolveQty('minQty'),
     packName: row.packName ?? current.packName,
     supplier: row.supplier ?? current.supplier,
-    isTracked: current.isTracked,
+    isTracked: row.isTracked ?? current.isTracked,
     role: row.role ?? current.role,
     allergens: row.allergens ?? current.allergens,
   };

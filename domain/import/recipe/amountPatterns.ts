@@ -5,7 +5,7 @@ import { CONTAINER, SUPPORTED_UNIT, UNSUPPORTED_UNIT } from '../unitWords';
 
 const FRACTION = `(?:${VULGAR_FRACTION.source}|\\d{1,2} ?/ ?(?:1[026]|\\d)(?![.,]?\\d))`;
 export const NUMBER = `(?:(?:\\d+ )?${FRACTION}|\\d+${VULGAR_FRACTION.source}|\\d+(?:[.,'’]\\d+)*|[.,]\\d+)`;
-export const WORD_END = "(?![a-zà-öø-ž'’]|-[a-z])";
+const WORD_END = "(?![a-zà-öø-ž'’]|-[a-z])";
 export const RANGE_SEPARATOR = ' ?(?:[-~]|to|or|à|bis) ?';
 export const TIMES = ' ?[x×*] ?';
 export const APPROXIMATELY =

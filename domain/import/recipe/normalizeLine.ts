@@ -59,7 +59,13 @@ const AMOUNT_REWRITES: Rewrite[] = [
     '$2 ($1)',
   ],
   // "1 cup (packed)/217 g" and "1 lb (500 g fish".
-  [new RegExp(`^(${AMOUNT}) ?(\\([^\\d()]*\\)) ?(/.*)`, 'i'), '$1$3 $2'],
+  [
+    new RegExp(
+      `^(${NUMBER}(?:[^()]{0,20}\\d)? ?${UNIT}) ?(\\([^\\d()]*\\)) ?(/.*)`,
+      'i',
+    ),
+    '$1$3 $2',
+  ],
   [new RegExp(`^(${MEASURE} ?\\(${MEASURE})(?= [^)]*$)`, 'i'), '$1)'],
   // "1lb and 5oz" is one measure.
   [/(\d ?(?:lb|pt|pint)s?) and (?=[\d¼-¾ ]+(?:fl )?oz)/i, '$1 '],

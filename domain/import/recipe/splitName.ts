@@ -1,5 +1,5 @@
 import { CONTAINER } from '../unitWords';
-import { AMOUNT, NUMBER, UNIT } from './amountPatterns';
+import { NUMBER, UNIT } from './amountPatterns';
 
 export interface NameAndRemark {
   name: string;
@@ -42,7 +42,7 @@ const PREPARATION =
 
 /** "fresh or 7 g dried yeast", where the first choice shares the noun of the second. */
 const SHARED_NOUN = new RegExp(
-  `^(fresh|dried|frozen)( or ${AMOUNT} (?:fresh|dried|frozen|instant|tinned|canned) ([^,;]+))`,
+  `^(fresh|dried|frozen)( or ${NUMBER}[^,;]{0,24}?${UNIT}\\.?\\)? (?:fresh|dried|frozen|instant|tinned|canned) ([^,;]+))`,
   'i',
 );
 

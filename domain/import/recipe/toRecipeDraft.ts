@@ -19,10 +19,7 @@ import {
 import { parseRecipeText } from './parseRecipeText';
 
 /** What a name that is not in the inventory becomes. */
-export type UnmatchedKind = Extract<
-  LineSource['kind'],
-  'freeText' | 'newIngredient'
->;
+type UnmatchedKind = Extract<LineSource['kind'], 'freeText' | 'newIngredient'>;
 
 const TOO_LONG_MESSAGE = `That is too long for one recipe. The limit is ${MAX_RECIPE_LENGTH} characters and ${MAX_RECIPE_LINE_COUNT} lines of ingredients.`;
 

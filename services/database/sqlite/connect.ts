@@ -9,7 +9,7 @@ import { StorageError } from '../../storage';
 import { createDatabase } from '../createWatermelonStore';
 import { CREATE_INDEXES_SQL } from '../indexes';
 
-export interface ConnectionOptions {
+interface ConnectionOptions {
   dbName: string;
   schema: AppSchema;
   migrations?: SchemaMigrations;

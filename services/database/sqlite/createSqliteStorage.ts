@@ -10,7 +10,7 @@ import { createSqliteStore } from './createSqliteStore';
 
 const SUFFIX_KEY = 'databaseSuffix';
 
-export interface SqliteStorageOptions {
+interface SqliteStorageOptions {
   /** The database name or absolute path, without the `.db` extension. */
   baseName: string;
   getCurrentTime: () => Date;
