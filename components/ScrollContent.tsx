@@ -1,4 +1,5 @@
 import {
+  useCallback,
   useEffect,
   useRef,
   useState,
@@ -8,6 +9,7 @@ import {
 import { ScrollView, View } from 'react-native';
 import { ScrollContext, type ScrollControls } from '../contexts/ScrollContext';
 import { GUTTER } from '../theme/layout';
+import ScrollViewport from './ScrollViewport';
 
 /** Lets error messages and the sections that they expand be laid out before measuring. */
 const LAYOUT_DELAY_MS = 50;
@@ -17,15 +19,10 @@ interface ScrollContentProps extends PropsWithChildren {
   rejectionCount?: number;
 }
 
-function measureBounds(
-  view: View,
-  container: View | null,
-): Promise<{ top: number; bottom: number }> {
+function measureTop(view: View, container: View | null): Promise<number> {
   return new Promise(resolve => {
     if (container) {
-      view.measureLayout(container, (_left, top, _width, height) =>
-        resolve({ top, bottom: top + height }),
-      );
+      view.measureLayout(container, (_left, top) => resolve(top));
     }
   });
 }
@@ -36,46 +33,35 @@ export default function ScrollContent({
 }: ScrollContentProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
-  const viewport = useRef({ offset: 0, height: 0 });
-  const [activeViews] = useState(() => new Set<View>());
-
-  async function revealView(view: View): Promise<void> {
-    const { top, bottom } = await measureBounds(view, contentRef.current);
-    const { offset, height } = viewport.current;
-    const y = Math.min(top, bottom + GUTTER - height);
-    if (height > 0 && y > offset) {
-      scrollRef.current?.scrollTo({ y });
-    }
-  }
-
+  const scrollOffset = useRef(0);
   const [controls] = useState<ScrollControls>(() => ({
     invalidFields: new Set(),
     viewportListeners: new Set(),
     measureOffset: async view =>
-      (await measureBounds(view, contentRef.current)).top -
-      viewport.current.offset,
-    keepViewVisible(view) {
-      activeViews.add(view);
-      revealView(view);
-      return () => {
-        activeViews.delete(view);
-      };
-    },
+      (await measureTop(view, contentRef.current)) - scrollOffset.current,
   }));
+  const scrollBy = useCallback(
+    (distance: number) =>
+      scrollRef.current?.scrollTo({
+        y: scrollOffset.current + distance,
+        animated: false,
+      }),
+    [],
+  );
 
   useEffect(() => {
     if (rejectionCount === 0) {
       return;
     }
     const timer = setTimeout(async () => {
-      const bounds = await Promise.all(
+      const tops = await Promise.all(
         [...controls.invalidFields].map(field =>
-          measureBounds(field, contentRef.current),
+          measureTop(field, contentRef.current),
         ),
       );
-      if (bounds.length > 0) {
+      if (tops.length > 0) {
         scrollRef.current?.scrollTo({
-          y: Math.max(Math.min(...bounds.map(({ top }) => top)) - GUTTER, 0),
+          y: Math.max(Math.min(...tops) - GUTTER, 0),
         });
       }
     }, LAYOUT_DELAY_MS);
@@ -87,28 +73,26 @@ export default function ScrollContent({
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      keyboardShouldPersistTaps="handled"
-      scrollEventThrottle={50}
-      onContentSizeChange={notifyViewportListeners}
-      onScroll={event => {
-        viewport.current.offset = event.nativeEvent.contentOffset.y;
-        notifyViewportListeners();
-      }}
-      onLayout={event => {
-        viewport.current.height = event.nativeEvent.layout.height;
-        activeViews.forEach(revealView);
-      }}
-      className="flex-1"
-    >
-      <View
-        ref={contentRef}
-        collapsable={false}
-        className="gap-6 px-5 pb-20 pt-2"
+    <ScrollViewport scrollBy={scrollBy}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onContentSizeChange={notifyViewportListeners}
+        onScroll={event => {
+          scrollOffset.current = event.nativeEvent.contentOffset.y;
+          notifyViewportListeners();
+        }}
+        className="flex-1"
       >
-        <ScrollContext value={controls}>{children}</ScrollContext>
-      </View>
-    </ScrollView>
+        <View
+          ref={contentRef}
+          collapsable={false}
+          className="gap-6 px-5 pb-20 pt-2"
+        >
+          <ScrollContext value={controls}>{children}</ScrollContext>
+        </View>
+      </ScrollView>
+    </ScrollViewport>
   );
 }

@@ -11,7 +11,7 @@ import {
   type GestureResponderEvent,
 } from 'react-native';
 import ActionSheet, { type ActionSheetRef } from 'react-native-actions-sheet';
-import { ScrollContext } from '../contexts/ScrollContext';
+import { KeepVisibleContext } from '../contexts/KeepVisibleContext';
 import { usePalette } from '../hooks/usePalette';
 import { useToast } from '../hooks/useServices';
 import { CARD_RADIUS, MAX_CONTENT_WIDTH } from '../theme/layout';
@@ -93,7 +93,8 @@ export default function Sheet({
           <Typography variant="title" role="heading">
             {title}
           </Typography>
-          <ScrollContext value={null}>{children}</ScrollContext>
+          {/* The sheet's fields must not scroll the screen behind it. */}
+          <KeepVisibleContext value={null}>{children}</KeepVisibleContext>
         </View>
       </ScrollView>
     </ActionSheet>

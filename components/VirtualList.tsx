@@ -3,9 +3,10 @@ import {
   type FlashListProps,
   type FlashListRef,
 } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GUTTER } from '../theme/layout';
+import ScrollViewport from './ScrollViewport';
 
 const styles = StyleSheet.create({
   // The bottom padding clears a floating action button.
@@ -27,13 +28,23 @@ export default function VirtualList<T>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [resetKey]);
 
+  const scrollBy = useCallback((distance: number) => {
+    const list = listRef.current;
+    list?.scrollToOffset({
+      offset: list.getAbsoluteLastScrollOffset() + distance,
+      animated: false,
+    });
+  }, []);
+
   return (
-    <FlashList
-      ref={listRef}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={NO_POSITION_ANCHORING}
-      {...listProps}
-    />
+    <ScrollViewport scrollBy={scrollBy}>
+      <FlashList
+        ref={listRef}
+        contentContainerStyle={styles.content}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_POSITION_ANCHORING}
+        {...listProps}
+      />
+    </ScrollViewport>
   );
 }

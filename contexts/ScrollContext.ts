@@ -8,8 +8,6 @@ export interface ScrollControls {
   viewportListeners: Set<() => void>;
   /** Resolves to the distance from the top of the viewport down to the top of `view`. */
   measureOffset: (view: View) => Promise<number>;
-  /** Scrolls down to show `view`, and again when the keyboard opens, until the returned function is called. */
-  keepViewVisible: (view: View) => () => void;
 }
 
 export const ScrollContext = createContext<ScrollControls | null>(null);

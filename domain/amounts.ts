@@ -1,4 +1,4 @@
-import { formatQuantity, roundDecimal } from './numbers/formatNumber';
+import { formatDecimal, roundDecimal } from './numbers/formatNumber';
 import {
   convertQty,
   getLargestUnit,
@@ -16,7 +16,7 @@ function toDisplayAmount(qty: number, unit: Unit): Amount {
 }
 
 function formatInUnit({ qty, unit }: Amount): string {
-  const text = formatQuantity(qty);
+  const text = formatDecimal(qty);
   return `${text} ${unit === 'unit' && text !== '1' ? 'units' : unit}`;
 }
 
@@ -63,6 +63,6 @@ export function isDisplayLossy(qty: number, unit: Unit): boolean {
 
 /** Formats a count of servings with its label: "12 loaves". */
 export function formatServings(quantity: number, yieldLabel: string): string {
-  const text = formatQuantity(quantity);
+  const text = formatDecimal(quantity);
   return `${text} ${yieldLabel || (text === '1' ? 'serving' : 'servings')}`;
 }

@@ -85,6 +85,6 @@ export function formatTime(timestamp: string): string {
 }
 
 /** Formats an ISO timestamp as a local date. */
-export function formatDate(timestamp: string): string {
+export function formatTimestampDate(timestamp: string): string {
   return format(new Date(timestamp), DAY_PATTERNS.date);
 }

@@ -11,8 +11,9 @@ export type Routes = {
   Dashboard: undefined;
   RecipeList: undefined;
   RecipeDetail: { recipeId: string };
-  /** `draft` prefills a new recipe that was duplicated or pasted. */
-  RecipeEdit: { recipeId?: string; draft?: RecipeForm } | undefined;
+  /** `draft` prefills a new recipe that was duplicated or pasted; `draftKey` resumes a stored draft. */
+  RecipeEdit:
+    { recipeId?: string; draft?: RecipeForm; draftKey?: string } | undefined;
   WeighOut: { recipeId: string; scale: Scale };
   InventoryList: { isLowOnly: boolean } | undefined;
   IngredientEdit: { ingredientId: string } | undefined;

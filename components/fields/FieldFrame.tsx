@@ -7,6 +7,7 @@ import {
   type ReactElement,
 } from 'react';
 import { View } from 'react-native';
+import { KeepVisibleContext } from '../../contexts/KeepVisibleContext';
 import { ScrollContext } from '../../contexts/ScrollContext';
 import Typography from '../Typography';
 
@@ -32,13 +33,14 @@ export default function FieldFrame({
   children,
 }: FieldFrameProps): ReactElement {
   const frameRef = useRef<View>(null);
+  const keepViewVisible = useContext(KeepVisibleContext);
   const scroll = useContext(ScrollContext);
 
   useEffect(() => {
     if (isActive && frameRef.current) {
-      return scroll?.keepViewVisible(frameRef.current);
+      return keepViewVisible?.(frameRef.current);
     }
-  }, [isActive, scroll]);
+  }, [isActive, keepViewVisible]);
 
   useEffect(() => {
     const frame = frameRef.current;

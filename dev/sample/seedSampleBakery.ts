@@ -102,8 +102,8 @@ export async function seedSampleBakery(
       }
     }
     for (const [taskIndex, { title, hour }] of SAMPLE_TASKS.entries()) {
-      const isForgotten = (dayIndex * 5 + taskIndex) % 23 === 0;
-      if (!isForgotten && advanceClock(dayIndex, hour)) {
+      const isSkipped = (dayIndex * 5 + taskIndex) % 23 === 0;
+      if (!isSkipped && advanceClock(dayIndex, hour)) {
         await runAction(tickTask(getRequired(taskIds, title), day));
       }
     }

@@ -1,5 +1,5 @@
 import { formatServings } from '../amounts';
-import { formatDate } from '../days';
+import { formatTimestampDate } from '../days';
 import { apportionCents, formatMoney } from '../money';
 import type { SavedEstimate } from './queries';
 
@@ -14,7 +14,7 @@ export function formatQuote(
   );
   return [
     `Quote: ${estimate.name}`,
-    formatDate(estimate.savedAt),
+    formatTimestampDate(estimate.savedAt),
     '',
     ...items.map(
       (item, index) =>

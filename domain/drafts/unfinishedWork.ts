@@ -15,7 +15,7 @@ interface UnfinishedWork {
   weighOuts: (WeighOut & { recipe: Recipe })[];
   bulkEntries: { kind: BulkEntryKind; itemCount: number }[];
   /** `recipeId` is undefined for a new recipe. */
-  recipeEdits: { recipeId?: string; name: string }[];
+  recipeEdits: { recipeId?: string; draftKey: string; name: string }[];
 }
 
 export async function readUnfinishedWork(
@@ -33,9 +33,14 @@ export async function readUnfinishedWork(
         itemCount: Object.keys(await readBulkEntries(reader, id)).length,
       });
     } else if (id.startsWith(EDITOR_DRAFT_ID_PREFIX)) {
-      const recipeId = id.slice(EDITOR_DRAFT_ID_PREFIX.length) || undefined;
-      const form = await readEditorDraft(reader, recipeId);
-      work.recipeEdits.push({ recipeId, name: form?.name ?? '' });
+      const draftKey = id.slice(EDITOR_DRAFT_ID_PREFIX.length);
+      const recipe = await reader.get('recipes', draftKey);
+      const form = await readEditorDraft(reader, draftKey);
+      work.recipeEdits.push({
+        recipeId: recipe?.id,
+        draftKey,
+        name: form?.name ?? '',
+      });
     } else {
       const recipe = await reader.get(
         'recipes',

@@ -34,13 +34,13 @@ async function convertWithinFamily(
   unit: Unit,
   reader: Reader,
 ): Promise<Result<UnitChange>> {
-  const convert = (qty: number): number =>
+  const convertStockQty = (qty: number): number =>
     snapStock(convertQty(qty, ingredient.unit, unit));
   const history = await reader.list('stockAdjustments', {
     where: { ingredientId: ingredient.id },
   });
   const quantities = [ingredient.minQty, ...history.map(row => row.balance)];
-  if (quantities.some(qty => convert(qty) > MAX_NUMBER)) {
+  if (quantities.some(qty => convertStockQty(qty) > MAX_NUMBER)) {
     return fail(`The amounts are too large to keep in ${unit}`);
   }
   const changes = history.map(row =>
@@ -48,10 +48,11 @@ async function convertWithinFamily(
       ...row,
       // Derived from the converted balances, so that the deltas still sum to the stock.
       delta: snapStock(
-        convert(row.balance) - convert(snapStock(row.balance - row.delta)),
+        convertStockQty(row.balance) -
+          convertStockQty(snapStock(row.balance - row.delta)),
       ),
-      balance: convert(row.balance),
-      shortfall: convert(row.shortfall),
+      balance: convertStockQty(row.balance),
+      shortfall: convertStockQty(row.shortfall),
       unitCost:
         row.unitCost === null
           ? null
@@ -62,8 +63,8 @@ async function convertWithinFamily(
     ingredient: {
       ...ingredient,
       unit,
-      stockQty: convert(ingredient.stockQty),
-      minQty: convert(ingredient.minQty),
+      stockQty: convertStockQty(ingredient.stockQty),
+      minQty: convertStockQty(ingredient.minQty),
     },
     changes,
   });

@@ -74,7 +74,7 @@ export function calculateStockValue(
 ): CostTotal {
   return sumCosts(
     ingredients
-      .filter(ingredient => getQty(ingredient) > 0)
+      .filter(ingredient => ingredient.isTracked && getQty(ingredient) > 0)
       .map(ingredient =>
         calculateCost(ingredient, getQty(ingredient), ingredient.unit),
       ),

@@ -1,5 +1,5 @@
 /** Digits of a double that remain exact after a few arithmetic operations. */
-const RELIABLE_DIGITS = 14;
+const SIGNIFICANT_DIGITS = 14;
 const MAX_EXACT_INPUT_DECIMALS = 9;
 
 /** Matches `1,500` and `1.500`, where the separator may be a group or a decimal mark. */
@@ -7,14 +7,14 @@ export const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 /** Drops the digits that hold binary representation error: 0.1 × 3 becomes 0.3. */
 export function removeFloatNoise(value: number): number {
-  return Number(value.toPrecision(RELIABLE_DIGITS));
+  return Number(value.toPrecision(SIGNIFICANT_DIGITS));
 }
 
 /** Returns |value| × 10^decimals, rounded half up without binary representation error. */
 function toScaledInteger(value: number, decimals: number): number {
   const scaled = Math.abs(value) * 10 ** decimals;
-  const hasSpareDigits = scaled < 10 ** (RELIABLE_DIGITS - 2);
-  return Math.round(hasSpareDigits ? removeFloatNoise(scaled) : scaled);
+  const hasGuardDigits = scaled < 10 ** (SIGNIFICANT_DIGITS - 2);
+  return Math.round(hasGuardDigits ? removeFloatNoise(scaled) : scaled);
 }
 
 /** Rounds half away from zero, as in decimal arithmetic. Never returns -0. */
@@ -46,14 +46,14 @@ function formatTrimmed(value: number, decimals: number): string {
 }
 
 /** Formats with at most 2 decimals. A positive value never reads as 0. */
-export function formatQuantity(value: number): string {
+export function formatDecimal(value: number): string {
   const text = formatTrimmed(value, 2);
   return value > 0 && text === '0' ? '<0.01' : text;
 }
 
 export function formatPercent(percent: number): string {
   const isBelowOne = percent > 0 && percent < 1;
-  return `${isBelowOne ? formatQuantity(percent) : formatTrimmed(percent, 1)}%`;
+  return `${isBelowOne ? formatDecimal(percent) : formatTrimmed(percent, 1)}%`;
 }
 
 /** Formats with 4 decimals, or more where `value` needs them for 4 significant digits. */

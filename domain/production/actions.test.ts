@@ -204,6 +204,18 @@ describe('correcting an entry', () => {
     expect(await bakery.readStock(rye)).toBe(4);
   });
 
+  test('returns its stock when it is dated before the latest count', async () => {
+    await editLog(log, { producedOn: '2027-03-09' });
+    expect(await readStocks()).toEqual([10, 450]);
+  });
+
+  test('takes its stock again when it is dated back', async () => {
+    await editLog(await editLog(log, { producedOn: '2027-03-09' }), {
+      producedOn: TODAY,
+    });
+    expect(await readStocks()).toEqual([9, 350]);
+  });
+
   test('moves its adjustments to the new production date', async () => {
     await editLog(log, { producedOn: '2027-03-01' });
     expect((await bakery.readLedger(flour))[1].day).toBe('2027-03-01');

@@ -38,12 +38,14 @@ function applyReview(
     delta,
     withdrawnShortfall,
     firstAdjustment,
-  } of lines.filter(line => !line.isCounted)) {
+    isCounted,
+  } of lines) {
     const entry = recordMovement(
       ingredient,
       {
         delta,
         shortfall: -withdrawnShortfall,
+        isCoveredByCount: isCounted,
         reason: 'usage',
         day: log.producedOn,
         logId: log.id,

@@ -10,14 +10,14 @@ import { readLog } from './queries';
 import type { ProductionLog } from './records';
 
 /** The net effect of a log entry's adjustments on one ingredient. */
-interface Deduction {
+export interface Deduction {
   ingredient: Ingredient;
   firstAdjustment: StockAdjustment;
   takenQty: number;
   /** `takenQty` plus what was not in stock. */
   requiredQty: number;
-  /** The entry's quantity to which `requiredQty` corresponds. */
-  batchQuantity: number | null;
+  /** The last adjustment that has not been undone. */
+  latestAdjustment: StockAdjustment | undefined;
 }
 
 /** The stored data from which `reviewStock` works out an entry's effect on stock. */
@@ -57,9 +57,7 @@ async function readDeductions(
         snapStock(takenQty + sumBy(rows, row => row.shortfall)),
         0,
       ),
-      batchQuantity:
-        rows.filter(row => row.status === 'applied').at(-1)?.batchQuantity ??
-        null,
+      latestAdjustment: rows.filter(row => row.status === 'applied').at(-1),
     };
   });
 }
@@ -112,14 +110,14 @@ export async function readStockBasis(
     )
     .map(({ ingredient }) => ingredient.id);
   for (const ingredient of recipe?.graph.ingredients.values() ?? []) {
-    const isDeducted = deductions.some(
-      deduction => deduction.ingredient.id === ingredient.id,
-    );
     const count =
-      !isDeducted &&
       isAfterBatch(ingredient.updatedAt) &&
       (await readLatestCount(reader, ingredient));
-    if (count && isAfterBatch(count.at)) {
+    // A count saved after the deduction may have been typed before it; `isSupersededByCount` decides those.
+    const deductedSequence =
+      deductions.find(deduction => deduction.ingredient.id === ingredient.id)
+        ?.firstAdjustment.sequence ?? Infinity;
+    if (count && count.sequence < deductedSequence && isAfterBatch(count.at)) {
       countedIngredientIds.push(ingredient.id);
     }
   }

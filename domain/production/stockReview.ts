@@ -5,9 +5,10 @@ import {
   type IngredientRequirement,
 } from '../recipes/expandRecipes';
 import { scaleToQuantity, type Scale } from '../recipes/scale';
+import { isSupersededByCount } from '../stock/ledger';
 import { calculateShortfall, snapStock } from '../stock/levels';
 import type { StockAdjustment } from '../stock/records';
-import type { StockBasis } from './stockBasis';
+import type { Deduction, StockBasis } from './stockBasis';
 
 export interface StockReviewLine {
   ingredient: Ingredient;
@@ -15,7 +16,7 @@ export interface StockReviewLine {
   delta: number;
   /** The part of `delta` that is not in stock. */
   shortfall: number;
-  /** An earlier shortfall that a smaller quantity no longer needs. */
+  /** The fall in use that does not change stock: an earlier shortfall, or use that a count covers. */
   withdrawnShortfall: number;
   /** The adjustment by which the entry first took the ingredient, if it has. */
   firstAdjustment?: StockAdjustment;
@@ -35,10 +36,13 @@ function listRequirements(
 ): IngredientRequirement[] {
   const recipeId = recipe?.formula.recipe.id ?? null;
   if (log?.tookStock && log.deductedRecipeId === recipeId) {
-    return deductions.map(({ ingredient, requiredQty, batchQuantity }) => ({
-      ingredient,
-      qty: batchQuantity ? (requiredQty * quantity) / batchQuantity : 0,
-    }));
+    return deductions.map(({ ingredient, requiredQty, latestAdjustment }) => {
+      const batchQuantity = latestAdjustment?.batchQuantity;
+      return {
+        ingredient,
+        qty: batchQuantity ? (requiredQty * quantity) / batchQuantity : 0,
+      };
+    });
   }
   if (!recipe || recipeId === null) {
     return [];
@@ -47,6 +51,27 @@ function listRequirements(
     ? (scale.factor * quantity) / scale.quantity
     : scaleToQuantity(recipe.formula.recipe, quantity).factor;
   return expandRecipes(recipe.graph, [{ recipeId, factor }]).ingredients;
+}
+
+function calculateDelta(
+  deduction: Deduction | undefined,
+  requiredQty: number,
+): number {
+  if (!deduction || deduction.latestAdjustment?.isCoveredByCount) {
+    return (deduction?.takenQty ?? 0) - requiredQty;
+  }
+  // A reduction returns only what was really taken beyond the new requirement.
+  return requiredQty < deduction.requiredQty
+    ? Math.max(deduction.takenQty - requiredQty, 0)
+    : deduction.requiredQty - requiredQty;
+}
+
+/** The count stands. Only stock taken after it, by an entry that is now dated before it, is returned. */
+function calculateCountedDelta(deduction: Deduction | undefined): number {
+  return deduction &&
+    !isSupersededByCount(deduction.firstAdjustment, deduction.ingredient)
+    ? deduction.takenQty
+    : 0;
 }
 
 /** Returns the stock changes that bring an entry to `size`. A quantity of 0 returns all that it took. */
@@ -64,31 +89,32 @@ export function reviewStock(
       const deduction = basis.deductions.find(
         candidate => candidate.ingredient.id === ingredient.id,
       );
-      const {
-        takenQty = 0,
-        requiredQty: previousQty = 0,
-        firstAdjustment,
-      } = deduction ?? {};
+      const isCounted = basis.countedIngredientIds.includes(ingredient.id);
       const requiredQty =
         requirements.find(
           candidate => candidate.ingredient.id === ingredient.id,
         )?.qty ?? 0;
-      const reduction = snapStock(previousQty - requiredQty);
-      // A reduction returns only what was really taken beyond the new requirement.
-      const delta =
-        reduction > 0
-          ? Math.max(snapStock(takenQty - requiredQty), 0)
-          : reduction;
+      const reduction = (deduction?.requiredQty ?? 0) - requiredQty;
+      const delta = snapStock(
+        isCounted
+          ? calculateCountedDelta(deduction)
+          : calculateDelta(deduction, requiredQty),
+      );
       return {
         ingredient,
         delta,
         shortfall: calculateShortfall(ingredient.stockQty, -delta),
-        withdrawnShortfall: snapStock(reduction - delta),
-        firstAdjustment,
-        isCounted: basis.countedIngredientIds.includes(ingredient.id),
+        withdrawnShortfall: snapStock(snapStock(reduction) - delta),
+        firstAdjustment: deduction?.firstAdjustment,
+        isCounted,
       };
     })
     .filter(line => line.delta !== 0 || line.withdrawnShortfall !== 0);
+}
+
+/** A line that only withdraws a shortfall has nothing to tell the user. */
+export function isVisibleLine({ delta, isCounted }: StockReviewLine): boolean {
+  return delta !== 0 || isCounted;
 }
 
 /** Returns the initial state of the stock switch. */

@@ -41,15 +41,15 @@ const recipeFormSchema: v.GenericSchema<RecipeForm> = v.object({
   isUnfermented: v.boolean(),
 });
 
-/** Without `recipeId`, the id of the draft for a new recipe. */
-export function getEditorDraftId(recipeId = ''): string {
-  return EDITOR_DRAFT_ID_PREFIX + recipeId;
+/** `draftKey` is the recipe's id, or any unique key for a new recipe. */
+export function getEditorDraftId(draftKey: string): string {
+  return EDITOR_DRAFT_ID_PREFIX + draftKey;
 }
 
 /** Returns the editor's input from when the app was closed while the editor was open. */
 export function readEditorDraft(
   reader: Reader,
-  recipeId: string | undefined,
+  draftKey: string,
 ): Promise<RecipeForm | null> {
-  return readDraft(reader, getEditorDraftId(recipeId), recipeFormSchema);
+  return readDraft(reader, getEditorDraftId(draftKey), recipeFormSchema);
 }

@@ -33,7 +33,7 @@ function buildWeek(
   today: Day,
 ): ChecklistWeek {
   // A task that is still open today has not been missed.
-  const isSettled = (item: ChecklistItem): boolean =>
+  const isPastOrDone = (item: ChecklistItem): boolean =>
     item.day < today || item.doneAt !== null;
   const days = listDays(week);
   const rows = [...groupBy(items, item => `${item.taskId}/${item.title}`)].map(
@@ -42,7 +42,8 @@ function buildWeek(
       section: group[0].section,
       title: group[0].title,
       cells: days.map(
-        day => group.find(item => item.day === day && isSettled(item)) ?? null,
+        day =>
+          group.find(item => item.day === day && isPastOrDone(item)) ?? null,
       ),
     }),
   );
@@ -50,7 +51,7 @@ function buildWeek(
     week,
     days,
     rows: sortBySection(rows),
-    items: items.filter(isSettled),
+    items: items.filter(isPastOrDone),
   };
 }
 

@@ -101,6 +101,38 @@ test('counts what a batch used beyond the recorded stock', async () => {
   );
 });
 
+test('counts a backdated batch that a later count covers', async () => {
+  await bakery.saveIngredient({
+    name: 'Flour',
+    stockQty: '10',
+    unitPrice: '2',
+  });
+  const { id } = await bakery.saveRecipe({
+    name: 'Loaf',
+    lines: [['Flour', 1000]],
+  });
+  await bakery.logProduct(
+    { recipeId: id, quantity: 3, producedOn: '2027-03-09' },
+    { updateStock: true },
+  );
+  expect(await readIngredientReport(bakery.repository, WEEK)).toMatchObject({
+    used: { cost: 6 },
+    stockValue: { cost: 20 },
+  });
+});
+
+test('does not value untracked stock', async () => {
+  await bakery.saveIngredient({
+    name: 'Water',
+    stockQty: '10',
+    unitPrice: '1',
+    isTracked: false,
+  });
+  expect(
+    (await readIngredientReport(bakery.repository, WEEK)).stockValue.cost,
+  ).toBe(0);
+});
+
 test("does not count today's open tasks as missed", async () => {
   await bakery.runAction(addTask('closing', 'Mop'));
   expect(

@@ -1,6 +1,7 @@
 import { createBakery } from '../../test/support/createBakery';
 import { saveIngredient } from '../ingredients/actions';
-import { deleteLog } from '../production/actions';
+import { deleteLog, saveLog } from '../production/actions';
+import { DEFAULT_STOCK_CHOICE } from '../production/logForm';
 import { undoAdjustment } from './actions';
 import { listValidRows, updateBulkEntry } from './bulkEntry';
 import { saveDelivery } from './delivery';
@@ -147,6 +148,17 @@ describe('stocktake', () => {
     await bakery.runAction(deleteLog(log.id, true));
     await bakery.runAction(saveStocktake(entries));
     expect(await bakery.readStock(flour)).toBe(9);
+  });
+
+  test('does not treat a batch logged after the count as counted when it is edited', async () => {
+    const entries = updateBulkEntry({}, flour, { packs: '1' });
+    const log = await bakery.logRecipe(loaf, 3);
+    bakery.setTime('2027-03-11T04:00');
+    await bakery.runAction(saveStocktake(entries));
+    await bakery.runAction(
+      saveLog(log.id, { ...log, quantity: 5 }, DEFAULT_STOCK_CHOICE),
+    );
+    expect(await bakery.readStock(flour)).toBe(20);
   });
 
   test('keeps a newer count made elsewhere', async () => {

@@ -167,7 +167,7 @@ export function parseBulkEntry(
     : succeed({ qty, price });
 }
 
-/** Returns the correction that the count makes to the books, in the stock unit. */
+/** Returns the correction that the count makes to the ledger, in the stock unit. */
 export function calculateVariance(
   entry: BulkEntry,
   ingredient: Ingredient,

@@ -13,7 +13,7 @@ interface LaterMovements {
 
 /**
  * Summarizes the ledger after `sequence`. A backdated batch, or an amendment of
- * an earlier adjustment, changes only the books and is not a later movement.
+ * an earlier adjustment, changes only the ledger and is not a later movement.
  */
 export async function readLaterMovements(
   reader: Reader,

@@ -53,6 +53,7 @@ export function recordMovement(
       logId: null,
       productName: '',
       batchQuantity: null,
+      isCoveredByCount: false,
       priorCountedSequence: null,
       status: 'applied',
       ...movement,

@@ -14,6 +14,8 @@ export const stockAdjustmentSchema = v.object({
   balance: column.nonNegative,
   /** The requested quantity that was not in stock; negative when that request is withdrawn. */
   shortfall: column.finite,
+  /** True when `shortfall` was not deducted because a count already reflects it. */
+  isCoveredByCount: v.boolean(),
   reason: v.picklist(['delivery', 'usage', 'waste', 'correction']),
   at: column.timestamp,
   /** The day under which reports count the adjustment. */

@@ -11,7 +11,7 @@ import {
   type EstimateForm,
   type ProductForm,
 } from '../../domain/costing/estimateForm';
-import { formatQuantity } from '../../domain/numbers/formatNumber';
+import { formatDecimal } from '../../domain/numbers/formatNumber';
 import type { Recipe } from '../../domain/recipes/records';
 
 const SCALE_BY_LABELS = { multiplier: 'Multiplier', quantity: 'Quantity' };
@@ -78,8 +78,8 @@ export default function EstimateProductFields({
           onSelect={convertAmount}
         />
       </FieldRow>
-      {formatQuantity(servingsPerPiece) !== '1' && (
-        <Typography variant="caption">{`Each piece is ${formatQuantity(servingsPerPiece)}× the recipe's serving, as set in the scaler.`}</Typography>
+      {formatDecimal(servingsPerPiece) !== '1' && (
+        <Typography variant="caption">{`Each piece is ${formatDecimal(servingsPerPiece)}× the recipe's serving, as set in the scaler.`}</Typography>
       )}
     </>
   );

@@ -51,12 +51,12 @@ export default function Estimator({
   const { control } = methods;
   const { isDirty } = useFormState({ control });
   // Looking up the cost of one recipe is not work worth a confirmation.
-  const isJob = useWatch({
+  const hasAddedRows = useWatch({
     control,
     compute: (form: EstimateForm) =>
       form.products.length > 1 || form.overheads.length > 0,
   });
-  const hasUnsavedInput = isDirty && (isJob || saved !== null);
+  const hasUnsavedInput = isDirty && (hasAddedRows || saved !== null);
   useDiscardGuard(hasUnsavedInput);
 
   async function openEstimate(estimateId: string | null): Promise<void> {

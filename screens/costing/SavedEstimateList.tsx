@@ -6,7 +6,7 @@ import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
 import Section from '../../components/Section';
 import { readEstimates } from '../../domain/costing/queries';
-import { formatDate } from '../../domain/days';
+import { formatTimestampDate } from '../../domain/days';
 import { useMoney } from '../../hooks/useMoney';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 
@@ -39,7 +39,9 @@ export default function SavedEstimateList({
               tone={id === openEstimateId ? 'brand' : 'neutral'}
               title={name}
               caption={
-                id === openEstimateId ? 'Open above' : formatDate(savedAt)
+                id === openEstimateId
+                  ? 'Open above'
+                  : formatTimestampDate(savedAt)
               }
               value={formatMoney(price)}
               badge={isIncomplete && <IncompleteBadge />}

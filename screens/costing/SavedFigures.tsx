@@ -7,7 +7,7 @@ import {
   formatMargin,
 } from '../../domain/costing/productMargins';
 import type { SavedEstimate } from '../../domain/costing/queries';
-import { formatDate } from '../../domain/days';
+import { formatTimestampDate } from '../../domain/days';
 import { formatPercent } from '../../domain/numbers/formatNumber';
 import { useMoney } from '../../hooks/useMoney';
 import CostRow from './CostRow';
@@ -33,7 +33,7 @@ export default function SavedFigures({
       <RowGroup>
         <CostRow
           label="Quoted price"
-          caption={`Saved ${formatDate(estimate.savedAt)}`}
+          caption={`Saved ${formatTimestampDate(estimate.savedAt)}`}
           total={{ cost: estimate.price, isIncomplete: estimate.isIncomplete }}
           isProminent
         />

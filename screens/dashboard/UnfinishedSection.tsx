@@ -53,13 +53,15 @@ export default function UnfinishedSection(): ReactElement | null {
             />
           );
         })}
-        {work.recipeEdits.map(({ recipeId, name }) => (
+        {work.recipeEdits.map(({ recipeId, draftKey, name }) => (
           <ListRow
-            key={`edit:${recipeId}`}
+            key={`edit:${draftKey}`}
             icon={Pencil}
             title="Unfinished recipe"
             caption={joinDetails(name, 'not saved yet')}
-            onPress={() => navigation.navigate('RecipeEdit', { recipeId })}
+            onPress={() =>
+              navigation.navigate('RecipeEdit', { recipeId, draftKey })
+            }
           />
         ))}
       </RowGroup>

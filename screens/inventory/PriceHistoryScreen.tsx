@@ -8,7 +8,7 @@ import Typography from '../../components/Typography';
 import ValueRow from '../../components/ValueRow';
 import VirtualList from '../../components/VirtualList';
 import { getId } from '../../domain/collections';
-import { formatDate, formatTime } from '../../domain/days';
+import { formatTimestampDate, formatTime } from '../../domain/days';
 import {
   readIngredient,
   readPriceHistory,
@@ -52,7 +52,7 @@ export default function PriceHistoryScreen({
           }
           renderItem={({ item, index }) => (
             <ValueRow
-              label={formatDate(item.at)}
+              label={formatTimestampDate(item.at)}
               caption={joinDetails(
                 formatTime(item.at),
                 index === 0 && 'current price',

@@ -9,6 +9,7 @@ import Badge from '../../components/Badge';
 import ButtonRow from '../../components/ButtonRow';
 import Card from '../../components/Card';
 import IconButton from '../../components/IconButton';
+import ListRow from '../../components/ListRow';
 import Separator from '../../components/Separator';
 import Typography from '../../components/Typography';
 import { formatAmount } from '../../domain/amounts';
@@ -39,6 +40,20 @@ export default function StockCard({
     }
   }
 
+  const priceHistoryButton = (
+    <ActionButton
+      label="Price history"
+      variant="text"
+      onPress={() => navigation.navigate('PriceHistory', params)}
+    />
+  );
+  if (!ingredient.isTracked) {
+    return (
+      <Card className="pl-4">
+        <ListRow title="Stock not tracked" accessory={priceHistoryButton} />
+      </Card>
+    );
+  }
   return (
     <Card className="px-4 pt-4">
       <View className="flex-row items-center gap-2 pb-4">
@@ -72,11 +87,7 @@ export default function StockCard({
           variant="text"
           onPress={() => navigation.navigate('StockHistory', params)}
         />
-        <ActionButton
-          label="Price history"
-          variant="text"
-          onPress={() => navigation.navigate('PriceHistory', params)}
-        />
+        {priceHistoryButton}
       </ButtonRow>
       {direction && (
         <AdjustStockSheet

@@ -19,7 +19,9 @@ export default function StockFields({
   ingredient,
 }: StockFieldsProps): ReactElement {
   const { control, getValues, reset } = useFormContext<IngredientForm>();
-  const unit = useWatch({ control, name: 'unit' });
+  const [unit, isTracked] = useWatch({ control, name: ['unit', 'isTracked'] });
+  // The fields stay until untracking is saved, so that an error in them cannot be hidden.
+  const hasStockFields = isTracked || ingredient?.isTracked !== false;
   return (
     <>
       <FormSelectField
@@ -34,25 +36,27 @@ export default function StockFields({
           })
         }
       />
-      <FieldRow>
-        <FormTextField
-          control={control}
-          name="stockQty"
-          label="Current stock"
-          placeholder="0"
-          suffix={unit}
-          isNumeric
-        />
-        <FormTextField
-          control={control}
-          name="minQty"
-          label="Minimum"
-          placeholder="0"
-          suffix={unit}
-          hint="0 never warns"
-          isNumeric
-        />
-      </FieldRow>
+      {hasStockFields && (
+        <FieldRow>
+          <FormTextField
+            control={control}
+            name="stockQty"
+            label="Current stock"
+            placeholder="0"
+            suffix={unit}
+            isNumeric
+          />
+          <FormTextField
+            control={control}
+            name="minQty"
+            label="Minimum"
+            placeholder="0"
+            suffix={unit}
+            hint="0 never warns"
+            isNumeric
+          />
+        </FieldRow>
+      )}
     </>
   );
 }

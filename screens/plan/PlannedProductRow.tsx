@@ -7,7 +7,7 @@ import Badge from '../../components/Badge';
 import ListRow from '../../components/ListRow';
 import { formatServings } from '../../domain/amounts';
 import type { Day } from '../../domain/days';
-import { formatQuantity } from '../../domain/numbers/formatNumber';
+import { formatDecimal } from '../../domain/numbers/formatNumber';
 import {
   getPlannedScale,
   type PlannedProduct,
@@ -48,7 +48,7 @@ export default function PlannedProductRow({
         title={recipe.name}
         caption={
           loggedQuantity > 0
-            ? `${formatQuantity(loggedQuantity)} of ${plannedText}`
+            ? `${formatDecimal(loggedQuantity)} of ${plannedText}`
             : plannedText
         }
         badge={isDone && <Badge label="Logged" tone="success" />}

@@ -5,6 +5,7 @@ import SheetActions from '../../components/SheetActions';
 import SwitchRow from '../../components/SwitchRow';
 import Typography from '../../components/Typography';
 import { deleteLog, readStockReturn } from '../../domain/production/actions';
+import { isVisibleLine } from '../../domain/production/stockReview';
 import { useAction } from '../../hooks/useAction';
 import { useInitialQuery } from '../../hooks/useInitialQuery';
 import StockChangeRow from './StockChangeRow';
@@ -20,9 +21,7 @@ export default function DeleteLogSheet({
   onDeleted,
   onClose,
 }: DeleteLogSheetProps): ReactElement | null {
-  const lines = useInitialQuery(readStockReturn, logId)?.filter(
-    line => line.delta !== 0,
-  );
+  const lines = useInitialQuery(readStockReturn, logId)?.filter(isVisibleLine);
   const runDelete = useAction(deleteLog);
   const [returnStock, setReturnStock] = useState(true);
   const isDeleting = useRef(false);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import ListRow from '../../components/ListRow';
 import Typography from '../../components/Typography';
-import { formatQuantity } from '../../domain/numbers/formatNumber';
+import { formatDecimal } from '../../domain/numbers/formatNumber';
 import type { ProductionLog } from '../../domain/production/records';
 import { joinDetails } from '../../domain/text';
 import type { Navigation } from '../../navigation/types';
@@ -19,7 +19,7 @@ function LogRow({ log, dayLabel }: LogRowProps): ReactElement {
       icon={log.productName}
       title={log.productName}
       caption={joinDetails(dayLabel, log.bakerName)}
-      value={formatQuantity(log.quantity)}
+      value={formatDecimal(log.quantity)}
       badge={
         log.yieldLabel !== '' && (
           <Typography variant="caption" className="text-right">

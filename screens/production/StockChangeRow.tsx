@@ -8,9 +8,9 @@ interface StockChangeRowProps {
 }
 
 export default function StockChangeRow({
-  line: { ingredient, delta, isCounted },
+  line: { ingredient, delta },
 }: StockChangeRowProps): ReactElement {
-  return isCounted ? (
+  return delta === 0 ? (
     <ValueRow
       label={ingredient.name}
       caption="Counted since, so its stock stays as it is"

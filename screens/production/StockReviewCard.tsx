@@ -15,6 +15,7 @@ import {
   type StockBasis,
 } from '../../domain/production/stockBasis';
 import {
+  isVisibleLine,
   reviewStock,
   shouldUpdateStock,
   type StockReviewLine,
@@ -42,7 +43,7 @@ function describeSwitch(
     return `Short of ${joinNames(shortIngredients)}. You can still save; stock stops at 0.`;
   }
   return log?.tookStock
-    ? 'This batch took stock before your change.'
+    ? 'Brings stock in line with your change.'
     : "Deducts this batch's ingredients.";
 }
 
@@ -70,7 +71,7 @@ export default function StockReviewCard({
   const parsedQuantity = parseLogQuantity({ quantity, storedQuantity });
   const lines = parsedQuantity.ok
     ? reviewStock(basis, { quantity: parsedQuantity.value, scale }).filter(
-        line => line.delta !== 0,
+        isVisibleLine,
       )
     : [];
   const isCorrection = basis.log?.tookStock;
@@ -82,7 +83,7 @@ export default function StockReviewCard({
   const isOn = updateStock ?? shouldUpdateStock(basis, takeFromStock);
   const visibleLines = isOn ? lines : [];
   const isApplied = (line: StockReviewLine): boolean =>
-    !line.isCounted && !excludedIngredientIds.includes(line.ingredient.id);
+    !excludedIngredientIds.includes(line.ingredient.id);
 
   function updateChoice(update: Partial<LogForm['stockChoice']>): void {
     setValue(
@@ -94,7 +95,7 @@ export default function StockReviewCard({
 
   function renderLine(line: StockReviewLine): ReactElement {
     const { id, name, unit, stockQty } = line.ingredient;
-    if (line.isCounted) {
+    if (line.delta === 0) {
       return <StockChangeRow key={id} line={line} />;
     }
     return (

@@ -8,7 +8,7 @@ import Typography from '../../components/Typography';
 import { createBackup } from '../../domain/backup/createBackup';
 import { describeDatabase } from '../../domain/backup/describeContents';
 import type { ReportProgress } from '../../domain/progress';
-import { formatDate } from '../../domain/days';
+import { formatTimestampDate } from '../../domain/days';
 import { updateSettings } from '../../domain/settings/settings';
 import { useAction } from '../../hooks/useAction';
 import { useLazyQuery } from '../../hooks/useLazyQuery';
@@ -60,7 +60,7 @@ export default function BackupSection({
       <Card className="gap-2 p-4">
         <Typography variant="emphasis" className="pb-1">
           {lastBackupAt
-            ? `Last backup: ${formatDate(lastBackupAt)}`
+            ? `Last backup: ${formatTimestampDate(lastBackupAt)}`
             : 'No backup yet'}
         </Typography>
         {progress === null ? (

@@ -12,7 +12,7 @@ import { describeSnapshot } from '../../domain/backup/describeContents';
 import { MAX_BACKUP_BYTES, type Backup } from '../../domain/backup/format';
 import type { ReportProgress } from '../../domain/progress';
 import { parseBackup } from '../../domain/backup/parseBackup';
-import { formatDate, formatTime } from '../../domain/days';
+import { formatTimestampDate, formatTime } from '../../domain/days';
 import { fail, type Result } from '../../domain/result';
 import type { Snapshot } from '../../domain/storage/tables';
 import { useProgressTask } from '../../hooks/useProgressTask';
@@ -93,7 +93,7 @@ export default function RestoreButton({
         >
           <RowGroup>
             <ListRow
-              title={`Backup of ${formatDate(pending.createdAt)}, ${formatTime(pending.createdAt)}`}
+              title={`Backup of ${formatTimestampDate(pending.createdAt)}, ${formatTime(pending.createdAt)}`}
               caption={describeSnapshot(pending.snapshot)}
             />
             <ListRow

@@ -89,7 +89,11 @@ export default function AdjustmentRow({
       }
     >
       {status === 'undone' && <Badge label="Undone" />}
-      <ShortfallBadge shortfall={shortfall} unit={unit} />
+      {adjustment.isCoveredByCount ? (
+        <Badge label="Already in a count" />
+      ) : (
+        <ShortfallBadge shortfall={shortfall} unit={unit} />
+      )}
     </ListRow>
   );
 }

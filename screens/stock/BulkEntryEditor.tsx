@@ -58,7 +58,7 @@ export default function BulkEntryEditor({
     [ingredients, kind, initialEntries],
   );
   const search = useNameSearch(sortedIngredients);
-  const leftovers = prefill
+  const draftOnlyIngredients = prefill
     ? ingredients.filter(
         ({ id }) => id in storedEntries && id in entries && !(id in prefill),
       )
@@ -137,17 +137,17 @@ export default function BulkEntryEditor({
         search={search}
         renderItem={renderRow}
         toolbar={
-          leftovers.length > 0 && (
+          draftOnlyIngredients.length > 0 && (
             <>
               <Notice
                 tone="warning"
-                message={`${formatCount(leftovers.length, 'item')} from an unfinished delivery will be saved with this order.`}
+                message={`${formatCount(draftOnlyIngredients.length, 'item')} from an unfinished delivery will be saved with this order.`}
               />
               <ActionButton
                 label="Keep only this order"
                 variant="text"
                 onPress={() =>
-                  leftovers.forEach(ingredient =>
+                  draftOnlyIngredients.forEach(ingredient =>
                     updateEntry(ingredient, {
                       packs: '',
                       loose: '',

@@ -25,7 +25,8 @@ export default function StocktakeScreen({
     const { varianceValue, stockValue } = summarizeStocktake(rows, ingredients);
     const progress = joinDetails(
       `${rows.length} of ${ingredients.length} counted`,
-      rows.length > 0 && `variance ${formatTotal(varianceValue)}`,
+      rows.length > 0 &&
+        `variance ${varianceValue.cost > 0 ? '+' : ''}${formatTotal(varianceValue)}`,
     );
     return `${progress}\nStock value ${formatTotal(stockValue)}`;
   }

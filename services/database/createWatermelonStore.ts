@@ -64,7 +64,7 @@ export function createWatermelonStore(
 
     count: table => database.get(table).query().fetchCount(),
 
-    runExclusive: work => database.write(work),
+    runExclusive: callback => database.write(callback),
 
     async commit(changes) {
       const operations: BatchOperation[] = [];

@@ -4,8 +4,8 @@ import type { Repository } from '../repository';
 
 /** The storage primitives on which `createRepository` builds. */
 export interface Store extends Omit<Reader, 'get'> {
-  /** Serializes writers. `commit` and `replaceAll` are called inside `work` only. */
-  runExclusive<T>(work: () => Promise<T>): Promise<T>;
+  /** Serializes writers. `commit` and `replaceAll` are called inside `callback` only. */
+  runExclusive<T>(callback: () => Promise<T>): Promise<T>;
   /** Atomically applies `changes`, which hold at most one change per row. */
   commit(changes: Change[]): Promise<void>;
   replaceAll: Repository['replaceAll'];

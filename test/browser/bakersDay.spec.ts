@@ -162,6 +162,20 @@ test('Save scrolls to the first error', async ({ app }) => {
   await expect(app.getText('Enter a name')).toBeInViewport();
 });
 
+test('a focused stocktake field stays in view when the viewport shrinks', async ({
+  app,
+  page,
+}) => {
+  await app.openApp('/?sample');
+  await app.tapButtons('More', 'Stocktake');
+  const row = app.getControl('group', 'Cardamom');
+  await app.fillFields({ 'Amount (g)': '5' }, row);
+  await page.setViewportSize({ width: 390, height: 420 });
+  await expect(app.getControl('textbox', 'Amount (g)', row)).toBeInViewport({
+    ratio: 1,
+  });
+});
+
 test('the log loads older pages as it scrolls', async ({ app, page }) => {
   await page.clock.install({ time: new Date('2027-03-31T12:00') });
   await app.openApp('/?sample');

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { createExtremeBackup } from './createExtremeBackup';
 import { findLayoutProblems } from './findLayoutProblems';
 import { expect, test } from './fixtures';
-import { SAMPLE_TOURS, tourEmptyInstall } from './tours';
+import { SAMPLE_SCENARIOS, visitEmptyScreens } from './scenarios';
 
 const LARGE_TEXT_SCALE = 1.5;
 const SHEET_ANIMATION_MS = 500;
@@ -43,26 +43,26 @@ async function checkAccessibility(page: Page, screenName: string) {
 
 test('an empty install is accessible', async ({ app, page }) => {
   await app.openApp();
-  await tourEmptyInstall(app, name => checkAccessibility(page, name));
+  await visitEmptyScreens(app, name => checkAccessibility(page, name));
 });
 
-for (const [tourName, runTour] of Object.entries(SAMPLE_TOURS)) {
+for (const [scenarioName, runScenario] of Object.entries(SAMPLE_SCENARIOS)) {
   for (const [colorScheme, width] of [
     ['light', 390],
     ['dark', 820],
   ] as const) {
-    test(`${tourName} screens are accessible in ${colorScheme} at ${width}`, async ({
+    test(`${scenarioName} screens are accessible in ${colorScheme} at ${width}`, async ({
       app,
       page,
     }) => {
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize({ width, height: 844 });
       await app.openApp('/?sample');
-      await runTour(app, name => checkAccessibility(page, name));
+      await runScenario(app, name => checkAccessibility(page, name));
     });
   }
 
-  test(`${tourName} screens fit extremes and large text at 360`, async ({
+  test(`${scenarioName} screens fit extremes and large text at 360`, async ({
     app,
     page,
   }) => {
@@ -76,6 +76,6 @@ for (const [tourName, runTour] of Object.entries(SAMPLE_TOURS)) {
     });
     await checkLayout(page, 'Restore sheet');
     await app.tapButtons('Replace everything');
-    await runTour(app, name => checkLayout(page, name));
+    await runScenario(app, name => checkLayout(page, name));
   });
 }

@@ -122,6 +122,22 @@ describe('the editor', () => {
     },
   );
 
+  test('keeps an unfinished recipe while another new one is saved', async () => {
+    await pressButtons('New recipe');
+    await fillFields({ Name: 'Stollen' });
+    await restartApp(bakery);
+    await pressButtons(
+      'Recipes',
+      'Loaf',
+      'Duplicate',
+      'Save',
+      'Back',
+      'Back',
+      'Back',
+    );
+    expect(screen.getByText('Stollen · not saved yet')).toBeOnTheScreen();
+  });
+
   test('shows a cycle beside its line', async () => {
     await pressButtons('Pâte fermentée', 'Edit');
     await addLine('', 'Loaf', '5', 'Line 3');

@@ -51,8 +51,8 @@ export function createMemoryStore(): Store {
     list: async <T extends TableName>(table: T, query: Query<Row<T>> = {}) =>
       cloneValue(runQuery(tables[table], query)),
     count: async table => tables[table].length,
-    runExclusive(work) {
-      const result = lastWrite.then(work);
+    runExclusive(callback) {
+      const result = lastWrite.then(callback);
       lastWrite = result.catch(() => undefined);
       return result;
     },

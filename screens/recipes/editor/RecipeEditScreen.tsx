@@ -16,10 +16,14 @@ import RecipeEditor from './RecipeEditor';
 export default function RecipeEditScreen({
   route,
 }: RouteProps<'RecipeEdit'>): ReactElement {
-  const { recipeId, draft } = route.params ?? {};
+  const {
+    recipeId,
+    draft,
+    draftKey = recipeId ?? route.key,
+  } = route.params ?? {};
   const detail = useInitialQuery(readRecipeDetail, recipeId);
   const catalog = useInitialQuery(readLineCatalog);
-  const storedDraft = useInitialQuery(readEditorDraft, recipeId);
+  const storedDraft = useInitialQuery(readEditorDraft, draftKey);
   const title = recipeId ? 'Edit recipe' : 'New recipe';
   if (!catalog || detail === undefined || storedDraft === undefined) {
     return <Screen title={title} />;
@@ -34,6 +38,8 @@ export default function RecipeEditScreen({
       recipe={detail?.formula.recipe}
       catalog={catalog}
       defaultValues={unsavedValues ?? savedValues}
+      draftKey={draftKey}
+      isRestored={storedDraft !== null}
       isDraft={unsavedValues !== null}
     />
   );

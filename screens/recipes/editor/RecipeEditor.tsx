@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import FieldRow from '../../../components/fields/FieldRow';
 import FormScreen from '../../../components/form/FormScreen';
 import FormTextField from '../../../components/form/FormTextField';
+import Notice from '../../../components/Notice';
 import type { LineCatalog } from '../../../domain/recipes/queries';
 import {
   parseRecipeForm,
@@ -24,7 +25,10 @@ interface RecipeEditorProps {
   recipe: Recipe | undefined;
   catalog: LineCatalog;
   defaultValues: RecipeForm;
+  draftKey: string;
+  /** True if `defaultValues` have not been saved. */
   isDraft: boolean;
+  isRestored: boolean;
 }
 
 export default function RecipeEditor({
@@ -32,7 +36,9 @@ export default function RecipeEditor({
   recipe,
   catalog,
   defaultValues,
+  draftKey,
   isDraft,
+  isRestored,
 }: RecipeEditorProps): ReactElement {
   const navigation = useNavigation<Navigation>();
   const runSave = useAction(saveRecipe);
@@ -45,10 +51,16 @@ export default function RecipeEditor({
         ? navigation.goBack()
         : navigation.replace('RecipeDetail', { recipeId: saved.id }),
   });
-  useEditorDraft(recipe?.id, form.methods, isDraft);
+  useEditorDraft(draftKey, form.methods, isDraft);
   const { control } = form.methods;
   return (
     <FormScreen title={title} form={form} isInitiallyUnsaved={isDraft}>
+      {isRestored && (
+        <Notice
+          tone="warning"
+          message="These are unsaved changes from last time. Save them, or go back to discard them."
+        />
+      )}
       <FormTextField
         control={control}
         name="name"

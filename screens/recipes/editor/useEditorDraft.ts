@@ -8,17 +8,20 @@ import type { Navigation } from '../../../navigation/types';
 
 /** Stores the input while the editor is open, in case the system ends the app. */
 export function useEditorDraft(
-  recipeId: string | undefined,
-  { subscribe }: UseFormReturn<RecipeForm>,
+  draftKey: string,
+  { subscribe, getValues }: UseFormReturn<RecipeForm>,
   isInitiallyUnsaved: boolean,
 ): void {
   const navigation = useNavigation<Navigation>();
   const { key: routeKey } = useRoute();
   const { scheduleWrite, flushWrite } = useDraftWriter(
-    getEditorDraftId(recipeId),
+    getEditorDraftId(draftKey),
   );
 
   useEffect(() => {
+    if (isInitiallyUnsaved) {
+      scheduleWrite(getValues());
+    }
     const unsubscribe = subscribe({
       formState: { values: true, isDirty: true },
       callback: ({ values, isDirty }) =>
@@ -36,6 +39,7 @@ export function useEditorDraft(
     navigation,
     routeKey,
     subscribe,
+    getValues,
     isInitiallyUnsaved,
     scheduleWrite,
     flushWrite,

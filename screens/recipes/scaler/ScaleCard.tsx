@@ -7,7 +7,7 @@ import type { Option } from '../../../components/options';
 import SegmentedControl from '../../../components/SegmentedControl';
 import Typography from '../../../components/Typography';
 import { formatServings } from '../../../domain/amounts';
-import { formatQuantity } from '../../../domain/numbers/formatNumber';
+import { formatDecimal } from '../../../domain/numbers/formatNumber';
 import type { RecipeDetail } from '../../../domain/recipes/queries';
 import type { ScaleMode } from '../../../domain/recipes/scale';
 import { joinDetails } from '../../../domain/text';
@@ -56,7 +56,7 @@ export default function ScaleCard(detail: RecipeDetail): ReactElement {
             joinDetails(
               `Makes ${formatServings(scale.value.quantity, detail.formula.recipe.yieldLabel)}`,
               form.mode !== 'multiplier' &&
-                `${formatQuantity(scale.value.factor)}×`,
+                `${formatDecimal(scale.value.factor)}×`,
             )}
         </Typography>
         {!hasExtraModes && (

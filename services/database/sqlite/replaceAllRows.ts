@@ -67,7 +67,7 @@ async function stageRows(
 }
 
 /** Truncating the WAL removes the last readable copy of the replaced rows. */
-async function removeLeftovers(database: Database): Promise<void> {
+async function cleanUpAfterReplace(database: Database): Promise<void> {
   await executeForTables(database, table => [
     `drop table if exists "staged_${table}"`,
   ]);
@@ -92,7 +92,7 @@ export async function replaceAllRows(
     ]);
   } finally {
     // The outcome of the write is already decided, so a failure here must not change it.
-    await removeLeftovers(database).catch(error =>
+    await cleanUpAfterReplace(database).catch(error =>
       console.warn('Clean-up failed after replaceAllRows', error),
     );
   }

@@ -1,8 +1,8 @@
 import type { AppDriver } from './fixtures';
 
-/** Called on each screen and sheet of a tour. */
+/** Called on each screen and sheet of a scenario. */
 type InspectScreen = (name: string) => Promise<void>;
-type Tour = (app: AppDriver, inspectScreen: InspectScreen) => Promise<void>;
+type Scenario = (app: AppDriver, inspectScreen: InspectScreen) => Promise<void>;
 type Step = [screenName: string, ...buttons: (string | RegExp)[]];
 
 /** For each step, taps its buttons and inspects the result. */
@@ -17,7 +17,7 @@ async function followSteps(
   }
 }
 
-export const tourEmptyInstall: Tour = (app, inspectScreen) =>
+export const visitEmptyScreens: Scenario = (app, inspectScreen) =>
   followSteps(app, inspectScreen, [
     ['Dashboard', 'More'],
     ['Recipes', 'Recipes'],
@@ -40,7 +40,7 @@ export const tourEmptyInstall: Tour = (app, inspectScreen) =>
   ]);
 
 /** Together, these visit every screen and sheet of the sample bakery. */
-export const SAMPLE_TOURS: Record<string, Tour> = {
+export const SAMPLE_SCENARIOS: Record<string, Scenario> = {
   async recipes(app, inspectScreen) {
     await followSteps(app, inspectScreen, [
       ['Dashboard', 'More'],
