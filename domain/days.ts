@@ -33,8 +33,9 @@ export function countDays({ from, to }: DayRange): number {
 }
 
 export function listDays(range: DayRange): Day[] {
+  const firstDate = toLocalDate(range.from);
   return Array.from({ length: countDays(range) }, (_, index) =>
-    shiftDay(range.from, index),
+    toDay(addDays(firstDate, index)),
   );
 }
 

@@ -48,6 +48,11 @@ export function createSearch<T>(
   };
 }
 
+/** Pads numbers, so that they compare by value. */
+function toSortKey(text: string): string {
+  return toSearchKey(text).replace(/\d+/g, digits => digits.padStart(10, '0'));
+}
+
 /** Sorts ignoring case and accents, with "Type 55" before "Type 110". */
 export function sortByText<T>(
   items: readonly T[],
@@ -57,9 +62,7 @@ export function sortByText<T>(
   return items
     .map(item => ({
       item,
-      key: toSearchKey(getText(item)).replace(/\d+/g, digits =>
-        digits.padStart(10, '0'),
-      ),
+      key: toSortKey(getText(item)),
     }))
     .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
     .map(({ item }) => item);

@@ -1,5 +1,5 @@
 import type { Day } from '../days';
-import { sortByText } from '../names';
+
 import type { Page, Reader } from '../storage/reader';
 import type { ProductionLog } from './records';
 
@@ -54,7 +54,9 @@ export async function readBakers(reader: Reader): Promise<Baker[]> {
       limit: 1,
     });
     if (!log || log.bakerKey === '') {
-      return sortByText(bakers, baker => baker.lastProducedOn).reverse();
+      return bakers.sort(
+        (a, b) => Date.parse(b.lastProducedOn) - Date.parse(a.lastProducedOn),
+      );
     }
     bakers.push({
       key: log.bakerKey,

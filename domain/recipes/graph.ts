@@ -55,7 +55,9 @@ export async function readRecipeGraph(
       formulas.set(id, formula),
     );
     lines.forEach(line => ingredientIds.push(line.ingredientId));
-    frontier = listSubRecipeIds(lines).filter(id => !formulas.has(id));
+    frontier = getDistinct(listSubRecipeIds(lines)).filter(
+      id => !formulas.has(id),
+    );
   }
   const ingredients = await reader.list('ingredients', {
     where: { id: { oneOf: getDistinct(ingredientIds) } },
@@ -64,7 +66,7 @@ export async function readRecipeGraph(
 }
 
 function listSubRecipeIds(lines: readonly RecipeLine[]): string[] {
-  return getDistinct(lines.map(line => line.subRecipeId));
+  return lines.map(line => line.subRecipeId).filter(id => id !== null);
 }
 
 export function getFormula(graph: RecipeGraph, recipeId: string): Formula {

@@ -6,7 +6,7 @@ import {
 } from '../checklist/queries';
 import type { ChecklistSection } from '../checklist/records';
 import { groupBy } from '../collections';
-import { listDays, type Day, type DayRange } from '../days';
+import { listDays, shiftDay, type Day, type DayRange } from '../days';
 import type { Reader } from '../storage/reader';
 import { getPeriod } from './period';
 
@@ -66,19 +66,19 @@ export async function readChecklistReport(
     where: { day: { gte: range.from, lte: range.to } },
   });
   const ticksByDay = groupBy(ticks, tick => tick.day);
-  const daysByWeek = groupBy(
-    listDays(range).filter(day => day <= today),
-    day => getPeriod('week', day).from,
-  );
-  return [...daysByWeek]
-    .map(([monday, days]) =>
-      buildWeek(
-        getPeriod('week', monday),
-        days.flatMap(day =>
-          buildChecklist(tasks, ticksByDay.get(day) ?? [], day, today),
-        ),
-        today,
-      ),
-    )
-    .filter(week => week.rows.length > 0);
+  const lastDay = range.to < today ? range.to : today;
+  const weeks: ChecklistWeek[] = [];
+  for (
+    let week = getPeriod('week', range.from);
+    week.from <= lastDay;
+    week = getPeriod('week', shiftDay(week.to, 1))
+  ) {
+    const items = listDays(week)
+      .filter(day => day >= range.from && day <= lastDay)
+      .flatMap(day =>
+        buildChecklist(tasks, ticksByDay.get(day) ?? [], day, today),
+      );
+    weeks.push(buildWeek(week, items, today));
+  }
+  return weeks.filter(week => week.rows.length > 0);
 }

@@ -2,6 +2,7 @@ import {
   createContext,
   useContext,
   useDeferredValue,
+  useMemo,
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
@@ -63,21 +64,22 @@ export default function EstimateFiguresProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const { control } = useFormContext<EstimateForm>();
-  const [products, overheads, marginPct, storedMarginPct] = useWatch({
-    control,
-    name: ['products', 'overheads', 'marginPct', 'storedMarginPct'],
-  });
+  // Deferred, so that calculating and rendering the results never delays a keystroke.
+  const values = useDeferredValue(
+    useWatch({
+      control,
+      name: ['products', 'overheads', 'marginPct', 'storedMarginPct'],
+    }),
+  );
+  const form = useMemo((): EstimateForm => {
+    const [products, overheads, marginPct, storedMarginPct] = values;
+    return { products, overheads, marginPct, storedMarginPct };
+  }, [values]);
   const graph = useLiveQuery(
     readRecipeGraph,
-    getDistinct(products.map(({ recipeId }) => recipeId)),
+    getDistinct(form.products.map(({ recipeId }) => recipeId)),
   );
-  // Deferred, so that rendering the results never delays a keystroke.
-  const figures = useDeferredValue(
-    calculateFigures(
-      { products, overheads, marginPct, storedMarginPct },
-      graph,
-    ),
-  );
+  const figures = useMemo(() => calculateFigures(form, graph), [form, graph]);
   return (
     <EstimateFiguresContext value={figures}>{children}</EstimateFiguresContext>
   );

@@ -8,6 +8,7 @@ import Notice from '../../components/Notice';
 import RowGroup from '../../components/RowGroup';
 import Section from '../../components/Section';
 import ValueRow from '../../components/ValueRow';
+import WindowedRowGroup from '../../components/WindowedRowGroup';
 import { formatAmount } from '../../domain/amounts';
 import type { Plan } from '../../domain/plan/queries';
 import { getSubRecipeOutput } from '../../domain/recipes/expandRecipes';
@@ -63,27 +64,28 @@ export default function PlanRequirements({
             />
           }
         >
-          <RowGroup>
-            {ingredients.map(
-              ({
-                ingredient: { id, name, unit, stockQty, isTracked },
-                qty,
-                shortfall,
-              }) => (
-                <ValueRow
-                  key={id}
-                  label={name}
-                  caption={
-                    isTracked
-                      ? `${formatAmount(stockQty, unit)} in stock`
-                      : undefined
-                  }
-                  value={formatAmount(qty, unit)}
-                  badge={<ShortfallBadge shortfall={shortfall} unit={unit} />}
-                />
-              ),
+          <WindowedRowGroup
+            items={ingredients.map(requirement => ({
+              ...requirement,
+              id: requirement.ingredient.id,
+            }))}
+            renderRow={({
+              ingredient: { name, unit, stockQty, isTracked },
+              qty,
+              shortfall,
+            }) => (
+              <ValueRow
+                label={name}
+                caption={
+                  isTracked
+                    ? `${formatAmount(stockQty, unit)} in stock`
+                    : undefined
+                }
+                value={formatAmount(qty, unit)}
+                badge={<ShortfallBadge shortfall={shortfall} unit={unit} />}
+              />
             )}
-          </RowGroup>
+          />
         </Section>
       )}
       {freeTextNames.length > 0 && (

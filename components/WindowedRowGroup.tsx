@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { ROW_HEIGHT } from '../theme/layout';
+import Card from './Card';
+import Separator from './Separator';
+import WindowedRows from './WindowedRows';
+
+interface WindowedRowGroupProps<T> {
+  items: readonly T[];
+  renderRow: (item: T) => ReactElement;
+}
+
+/** A `RowGroup` for a list that can be long. */
+export default function WindowedRowGroup<T extends { id: string }>({
+  items,
+  renderRow,
+}: WindowedRowGroupProps<T>): ReactElement | null {
+  if (items.length === 0) {
+    return null;
+  }
+  return (
+    <Card className="px-4">
+      <WindowedRows
+        items={items}
+        estimatedRowHeight={ROW_HEIGHT}
+        renderRow={(item, index) => (
+          <>
+            {index > 0 && <Separator />}
+            {renderRow(item)}
+          </>
+        )}
+      />
+    </Card>
+  );
+}
