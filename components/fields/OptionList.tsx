@@ -3,6 +3,7 @@ import { useCallback, type ReactElement } from 'react';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../hooks/usePalette';
+import { sharedStyles } from '../../theme/layout';
 import IconButton from '../IconButton';
 import type { ChoiceProps } from '../options';
 import { createOptionListStyles } from './optionListStyles';
@@ -78,6 +79,7 @@ export default function OptionList<T extends string>({
         keyboardShouldPersistTaps: 'handled',
         keyboardDismissMode: 'on-drag',
         windowSize: 3,
+        contentContainerStyle: sharedStyles.centeredColumn,
       }}
       scrollViewProps={{ keyboardShouldPersistTaps: 'handled' }}
       {...createOptionListStyles(palette, insets)}

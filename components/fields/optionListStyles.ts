@@ -1,7 +1,7 @@
 import { Platform, type TextStyle } from 'react-native';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 import { fontFamilies } from '../../theme/fonts';
-import { FIELD_RADIUS } from '../../theme/layout';
+import { FIELD_RADIUS, sharedStyles } from '../../theme/layout';
 import type { Palette } from '../../theme/palette';
 
 /** Style props for DropDownPicker, which does not accept class names. */
@@ -33,6 +33,7 @@ export function createOptionListStyles(
       ...modalInsets,
     },
     searchContainerStyle: {
+      ...sharedStyles.centeredColumn,
       borderBottomColor: palette.divider,
       paddingVertical: 12,
       paddingLeft: 16,

@@ -57,7 +57,7 @@ export default function MarginsScreen({
           renderItem={renderMargin}
           ListHeaderComponent={
             margins.length > 0 ? (
-              <Typography variant="caption">
+              <Typography variant="caption" className="pb-3">
                 Margin on ingredients, before labour and overheads. Worst first.
               </Typography>
             ) : null
