@@ -11,8 +11,8 @@ import { ScrollContext, type ScrollControls } from '../contexts/ScrollContext';
 import { GUTTER } from '../theme/layout';
 import ScrollViewport from './ScrollViewport';
 
-/** Lets error messages and the sections that they expand be laid out before measuring. */
-const LAYOUT_DELAY_MS = 50;
+/** After a rejection, messages appear, sections expand and windowed rows mount for about this long. */
+const RELAYOUT_DURATION_MS = 1500;
 
 interface ScrollContentProps extends PropsWithChildren {
   /** Each increment scrolls the first field with an error into view. */
@@ -49,24 +49,33 @@ export default function ScrollContent({
     [],
   );
 
+  const isFollowingError = useRef(false);
+
+  const scrollToFirstError = useCallback(async () => {
+    const tops = await Promise.all(
+      [...controls.invalidFields].map(field =>
+        measureTop(field, contentRef.current),
+      ),
+    );
+    if (tops.length > 0) {
+      scrollRef.current?.scrollTo({
+        y: Math.max(Math.min(...tops) - GUTTER, 0),
+        animated: false,
+      });
+    }
+  }, [controls]);
+
   useEffect(() => {
     if (rejectionCount === 0) {
       return;
     }
-    const timer = setTimeout(async () => {
-      const tops = await Promise.all(
-        [...controls.invalidFields].map(field =>
-          measureTop(field, contentRef.current),
-        ),
-      );
-      if (tops.length > 0) {
-        scrollRef.current?.scrollTo({
-          y: Math.max(Math.min(...tops) - GUTTER, 0),
-        });
-      }
-    }, LAYOUT_DELAY_MS);
+    isFollowingError.current = true;
+    scrollToFirstError();
+    const timer = setTimeout(() => {
+      isFollowingError.current = false;
+    }, RELAYOUT_DURATION_MS);
     return () => clearTimeout(timer);
-  }, [rejectionCount, controls]);
+  }, [rejectionCount, scrollToFirstError]);
 
   function notifyViewportListeners(): void {
     controls.viewportListeners.forEach(listener => listener());
@@ -78,7 +87,12 @@ export default function ScrollContent({
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        onContentSizeChange={notifyViewportListeners}
+        onContentSizeChange={() => {
+          notifyViewportListeners();
+          if (isFollowingError.current) {
+            scrollToFirstError();
+          }
+        }}
         onScroll={event => {
           scrollOffset.current = event.nativeEvent.contentOffset.y;
           notifyViewportListeners();

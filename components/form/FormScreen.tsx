@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { FormProvider, type FieldValues } from 'react-hook-form';
 import type { ValidatedForm } from '../../hooks/useValidatedForm';
 import ActionButton from '../ActionButton';
 import Screen, { type ScreenProps } from '../Screen';
 import ScrollContent from '../ScrollContent';
+import DiscardGuard from './DiscardGuard';
 
 interface FormScreenProps<Form extends FieldValues> extends Omit<
   ScreenProps,
@@ -24,14 +24,16 @@ export default function FormScreen<Form extends FieldValues>({
   children,
   ...screenProps
 }: FormScreenProps<Form>): ReactElement {
-  const { isDirty } = useFormState({ control: form.methods.control });
-  useDiscardGuard(isDirty || isInitiallyUnsaved, form.isClosed);
   return (
     <Screen
       {...screenProps}
       footer={<ActionButton label={submitLabel} onPress={form.submitForm} />}
     >
       <FormProvider {...form.methods}>
+        <DiscardGuard
+          hasUnsavedInput={isDirty => isDirty || isInitiallyUnsaved}
+          isClosed={form.isClosed}
+        />
         <ScrollContent rejectionCount={form.rejectionCount}>
           {children}
         </ScrollContent>

@@ -1,6 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { FormProvider, useFormState, useWatch } from 'react-hook-form';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
 import ActionButton from '../../components/ActionButton';
+import DiscardGuard from '../../components/form/DiscardGuard';
 import FormTextField from '../../components/form/FormTextField';
 import Screen from '../../components/Screen';
 import ScrollContent from '../../components/ScrollContent';
@@ -12,7 +13,7 @@ import {
 import type { SavedEstimate } from '../../domain/costing/queries';
 import type { Recipe } from '../../domain/recipes/records';
 import { succeed } from '../../domain/result';
-import { DISCARD_REQUEST, useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { DISCARD_REQUEST } from '../../hooks/useDiscardGuard';
 import { useConfirm } from '../../hooks/useServices';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import EstimateFiguresProvider from './EstimateFiguresProvider';
@@ -48,25 +49,39 @@ export default function Estimator({
     isReusable: true,
     isLive: true,
   });
-  const { control } = methods;
-  const { isDirty } = useFormState({ control });
+  const { control, subscribe } = methods;
+  const isDirtyRef = useRef(false);
+  useEffect(
+    () =>
+      subscribe({
+        formState: { isDirty: true },
+        callback: ({ isDirty = false }) => {
+          isDirtyRef.current = isDirty;
+        },
+      }),
+    [subscribe],
+  );
   // Looking up the cost of one recipe is not work worth a confirmation.
   const hasAddedRows = useWatch({
     control,
     compute: (form: EstimateForm) =>
       form.products.length > 1 || form.overheads.length > 0,
   });
-  const hasUnsavedInput = isDirty && (hasAddedRows || saved !== null);
-  useDiscardGuard(hasUnsavedInput);
+  const hasUnsavedInput = (isDirty: boolean): boolean =>
+    isDirty && (hasAddedRows || saved !== null);
 
   async function openEstimate(estimateId: string | null): Promise<void> {
-    if (!hasUnsavedInput || (await requestConfirmation(DISCARD_REQUEST))) {
+    if (
+      !hasUnsavedInput(isDirtyRef.current) ||
+      (await requestConfirmation(DISCARD_REQUEST))
+    ) {
       onOpenEstimate(estimateId);
     }
   }
 
   return (
     <FormProvider {...methods}>
+      <DiscardGuard hasUnsavedInput={hasUnsavedInput} />
       <EstimateFiguresProvider>
         <Screen
           title="Cost Estimator"

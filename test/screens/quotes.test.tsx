@@ -188,6 +188,16 @@ describe('after butter rises by 20% under a three-product quote', () => {
     expect(await bakery.repository.count('costEstimates')).toBe(1);
   });
 
+  test.each(['Back', 'New'])(
+    '%s asks before discarding edits to the estimate',
+    async button => {
+      await pressButtons('Done', 'Back', 'Cost Estimator', 'Wedding');
+      await fillFields({ 'Margin %': '40' });
+      await pressButtons(button);
+      expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    },
+  );
+
   test('Margins lists the worst product first', async () => {
     await pressButtons('Done', 'Back', 'More', 'Margins');
     expect(screen.getAllByText(/%$/).map(text => text.props.children)).toEqual([

@@ -76,6 +76,14 @@ describe('the ingredient editor', () => {
     });
   });
 
+  test('does not let a quick adjustment discard a typed count', async () => {
+    await fillFields({ 'Current stock': '20' });
+    await pressButtons('Remove stock');
+    expect(
+      screen.getByText('Save this count before adjusting'),
+    ).toBeOnTheScreen();
+  });
+
   test('converts the amounts when the unit changes within its family', async () => {
     await selectOption('Stock unit', 'g');
     expect(getField('Current stock')).toHaveDisplayValue('10000');
