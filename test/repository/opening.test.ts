@@ -50,6 +50,11 @@ test('finds every row after a restart', async () => {
   expect(await readSnapshot(await createStorage().open())).toEqual(snapshot);
 });
 
+test('opens intact data beside a damaged registry', async () => {
+  writeFileSync(`${baseName}-registry.db`, 'not a database'.repeat(100));
+  expect(await readSnapshot(await createStorage().open())).toEqual(snapshot);
+});
+
 test('has the released version 1 schema', () => {
   expect(
     [

@@ -23,8 +23,15 @@ interface SqliteStorageOptions {
  * database in use. The suffix is empty until a recovery replaces the file.
  */
 async function openRegistry(baseName: string): Promise<Database> {
+  // A damaged registry must not lock the user out of intact data, or out of a restore.
+  return openRegistryFile(`${baseName}-registry`).catch(() =>
+    openRegistryFile(`${baseName}-registry-fallback`),
+  );
+}
+
+async function openRegistryFile(dbName: string): Promise<Database> {
   const adapter = new SQLiteAdapter({
-    dbName: `${baseName}-registry`,
+    dbName,
     schema: appSchema({ version: 1, tables: [] }),
     jsi: true,
   });
