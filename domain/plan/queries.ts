@@ -42,13 +42,13 @@ function sumLoggedQuantity(logs: ProductionLog[], recipeId: string): number {
   return sumBy(logs, log => (log.recipeId === recipeId ? log.quantity : 0));
 }
 
-export async function readPlannedProducts(
+async function readProductsWithLogs(
   reader: Reader,
   day: Day | Comparison<Day>,
-): Promise<PlannedProduct[]> {
+): Promise<{ products: PlannedProduct[]; logs: ProductionLog[] }> {
   const items = await reader.list('planItems', { where: { day } });
   if (items.length === 0) {
-    return [];
+    return { products: [], logs: [] };
   }
   const recipeIds = getDistinct(items.map(item => item.recipeId));
   const recipes = indexById(
@@ -57,7 +57,7 @@ export async function readPlannedProducts(
   const logs = await reader.list('productionLogs', {
     where: { producedOn: day },
   });
-  return sortByPosition(items).map(item => {
+  const products = sortByPosition(items).map(item => {
     const loggedQuantity = sumLoggedQuantity(
       logs.filter(log => log.producedOn === item.day),
       item.recipeId,
@@ -69,6 +69,14 @@ export async function readPlannedProducts(
       remainingQuantity: calculateShortfall(loggedQuantity, item.quantity),
     };
   });
+  return { products, logs };
+}
+
+export async function readPlannedProducts(
+  reader: Reader,
+  day: Day,
+): Promise<PlannedProduct[]> {
+  return (await readProductsWithLogs(reader, day)).products;
 }
 
 /** Returns the scale of what is left to make, or of the whole item once it is logged. */
@@ -84,7 +92,7 @@ export async function readPlan(
   reader: Reader,
   day: Day | Comparison<Day>,
 ): Promise<Plan> {
-  const products = await readPlannedProducts(reader, day);
+  const { products, logs } = await readProductsWithLogs(reader, day);
   const roots = products
     .filter(({ remainingQuantity }) => remainingQuantity > 0)
     .map(product => ({
@@ -107,9 +115,6 @@ export async function readPlan(
         : 0,
     }))
     .sort((a, b) => Math.sign(b.shortfall) - Math.sign(a.shortfall));
-  const logs = await reader.list('productionLogs', {
-    where: { producedOn: day },
-  });
   const subRecipes = expansion.subRecipes.map(({ formula, factor }) => {
     const { recipe } = formula;
     return {

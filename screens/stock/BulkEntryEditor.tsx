@@ -1,6 +1,5 @@
 import {
   useCallback,
-  useDeferredValue,
   useMemo,
   useRef,
   useState,
@@ -65,11 +64,9 @@ export default function BulkEntryEditor({
     : [];
   const isSaving = useRef(false);
 
-  const deferredEntries = useDeferredValue(entries);
   const summary = useMemo(
-    () =>
-      formatSummary(listValidRows(deferredEntries, ingredients), ingredients),
-    [formatSummary, deferredEntries, ingredients],
+    () => formatSummary(listValidRows(entries, ingredients), ingredients),
+    [formatSummary, entries, ingredients],
   );
 
   const renderRow = useCallback(
