@@ -16,7 +16,7 @@ import {
 import * as column from '../storage/columns';
 import type { Reader } from '../storage/reader';
 import { convertQty, isSameFamily } from '../units';
-import { readLaterMovements } from './laterMovements';
+import { readLaterMovements, type LaterMovements } from './laterMovements';
 import { isLowStock, snapStock } from './levels';
 
 /** Also the id of the draft that holds the unfinished entries. */
@@ -167,13 +167,15 @@ export function parseBulkEntry(
     : succeed({ qty, price });
 }
 
-/** Returns the correction that the count makes to the ledger, in the stock unit. */
+/** Returns the correction that the count makes, in the stock unit: none if a newer count replaces it. */
 export function calculateVariance(
-  entry: BulkEntry,
+  { movedQty, isCountedSince }: LaterMovements,
   ingredient: Ingredient,
   countedQty: number,
 ): number {
-  return snapStock(countedQty + entry.movedQty - ingredient.stockQty);
+  return isCountedSince
+    ? 0
+    : snapStock(Math.max(countedQty + movedQty, 0) - ingredient.stockQty);
 }
 
 export interface BulkRow extends ParsedBulkEntry {

@@ -5,7 +5,7 @@ import type { Reader } from '../storage/reader';
 import { getPhysicalDelta, isCount } from './ledger';
 import { snapStock } from './levels';
 
-interface LaterMovements {
+export interface LaterMovements {
   /** What physically arrived or left since, in the stock unit. */
   movedQty: number;
   isCountedSince: boolean;

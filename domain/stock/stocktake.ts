@@ -59,17 +59,17 @@ export function saveStocktake(entries: BulkEntries): Action<Ingredient[]> {
     const recounted: Ingredient[] = [];
     for (const { ingredient, entry, qty } of rows.value) {
       const sequence = Math.min(entry.sequence, ingredient.lastSequence);
-      const { movedQty, isCountedSince } = await readLaterMovements(
+      const movements = await readLaterMovements(
         context.reader,
         ingredient,
         sequence,
       );
-      if (isCountedSince) {
+      if (movements.isCountedSince) {
         recounted.push(ingredient);
       } else if (qty !== null) {
         const count = recordCount(
           ingredient,
-          Math.max(qty + movedQty, 0),
+          ingredient.stockQty + calculateVariance(movements, ingredient, qty),
           context,
           sequence,
         );

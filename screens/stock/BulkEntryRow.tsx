@@ -96,6 +96,7 @@ function BulkEntryRow({
           detail={
             !isDelivery &&
             entry &&
+            !entry.isCountedSince &&
             qty !== null &&
             renderVariance(entry, ingredient, qty)
           }

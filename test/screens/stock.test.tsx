@@ -138,6 +138,15 @@ describe('a stocktake', () => {
     expect(getField('Loose (kg)')).toHaveDisplayValue('8');
   });
 
+  test('shows no variance for a row that a newer count replaces', async () => {
+    await pressButtons('Back');
+    await act(() => bakery.saveIngredient({ name: 'Flour', stockQty: '50' }));
+    await pressButtons('Unfinished stocktake');
+    expect(
+      screen.getByText(/variance \$0\.00\s+Stock value \$37\.00/),
+    ).toBeOnTheScreen();
+  });
+
   test('leaves no draft once saved', async () => {
     await pressButtons('Save');
     expect(await bakery.readSnapshot()).toMatchObject({
