@@ -198,6 +198,29 @@ describe('after butter rises by 20% under a three-product quote', () => {
     },
   );
 
+  test('the cost breakdown gives the share of the labour', async () => {
+    await pressButtons('Done', 'Back', 'Cost Estimator', 'Wedding');
+    expect(
+      screen.getByText(
+        `$43.00 · ${toFraction(4300).div(after.cost).round(1)}%`,
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  test('a recipe shows its margin on ingredients', async () => {
+    await pressButtons('Croissant');
+    expect(readRow('Margin on ingredients')).toContain(
+      formatMargin(after.croissant, toFraction('2.80')),
+    );
+  });
+
+  test('deleting a quoted recipe states how many estimates go with it', async () => {
+    await pressButtons('Tart', 'Edit', 'Delete');
+    expect(
+      screen.getByText(/also deletes 1 saved estimate\./),
+    ).toBeOnTheScreen();
+  });
+
   test('Margins lists the worst product first', async () => {
     await pressButtons('Done', 'Back', 'More', 'Margins');
     expect(screen.getAllByText(/%$/).map(text => text.props.children)).toEqual([

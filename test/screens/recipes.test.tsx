@@ -73,6 +73,14 @@ describe('the editor', () => {
     ]);
   });
 
+  test('puts a line under a heading', async () => {
+    await pressButtons('Pâte fermentée', 'Edit', 'Add heading');
+    await fillFields({ Heading: 'Topping' });
+    await addLine('Poppy', 'Use “Poppy” as free text', '5', 'Line 4');
+    await pressButtons('Save');
+    expect(screen.getByRole('heading', { name: 'Topping' })).toBeOnTheScreen();
+  });
+
   test('blocks a blank yield beside its field', async () => {
     await pressButtons('New recipe');
     await fillFields({ Name: 'Roll' });
