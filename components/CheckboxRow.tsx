@@ -50,6 +50,7 @@ export default function CheckboxRow({
         {isChecked && <Icon icon={Check} color="inverse" />}
       </View>
       <SplitRow
+        className="flex-1"
         value={value}
         valueColor={color}
         valueVariant={isLarge ? 'figure' : 'amount'}

@@ -41,7 +41,12 @@ export default function ListRow({
   const content = (
     <View className="min-h-[72px] flex-row items-center gap-3 py-3">
       {icon !== undefined && <IconTile icon={icon} tone={tone} />}
-      <SplitRow value={value} valueColor={valueColor} detail={badge}>
+      <SplitRow
+        className="flex-1"
+        value={value}
+        valueColor={valueColor}
+        detail={badge}
+      >
         <Typography variant="emphasis">{title}</Typography>
         {caption ? <Typography variant="caption">{caption}</Typography> : null}
         {children}

@@ -6,25 +6,28 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { ScrollView, View } from 'react-native';
-import { ScrollContext, type ScrollControls } from '../contexts/ScrollContext';
+import { Dimensions, ScrollView, View, type HostInstance } from 'react-native';
+import {
+  ScrollContext,
+  type ScrollControls,
+  type Viewport,
+} from '../contexts/ScrollContext';
 import { GUTTER } from '../theme/layout';
 import ScrollViewport from './ScrollViewport';
 
 /** After a rejection, messages appear, sections expand and windowed rows mount for about this long. */
 const RELAYOUT_DURATION_MS = 1500;
+/** A view this close to the viewport counts as inside it: the same update may move it there. */
+const VIEWPORT_MARGIN = 48;
 
 interface ScrollContentProps extends PropsWithChildren {
   /** Each increment scrolls the first field with an error into view. */
   rejectionCount?: number;
 }
 
-function measureTop(view: View, container: View | null): Promise<number> {
-  return new Promise(resolve => {
-    if (container) {
-      view.measureLayout(container, (_left, top) => resolve(top));
-    }
-  });
+function measureTop(view: HostInstance, container: View | null): number {
+  const containerTop = container?.getBoundingClientRect().top ?? 0;
+  return view.getBoundingClientRect().top - containerTop;
 }
 
 export default function ScrollContent({
@@ -34,12 +37,28 @@ export default function ScrollContent({
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffset = useRef(0);
-  const [controls] = useState<ScrollControls>(() => ({
-    invalidFields: new Set(),
-    viewportListeners: new Set(),
-    measureOffset: async view =>
-      (await measureTop(view, contentRef.current)) - scrollOffset.current,
-  }));
+  const viewportHeight = useRef(Dimensions.get('window').height);
+  const [controls] = useState((): ScrollControls => {
+    function measureViewport(view: HostInstance): Viewport {
+      const top = scrollOffset.current - measureTop(view, contentRef.current);
+      return { top, bottom: top + viewportHeight.current };
+    }
+
+    function isInViewport(view: HostInstance): boolean {
+      const { top, bottom } = measureViewport(view);
+      return (
+        bottom > -VIEWPORT_MARGIN &&
+        top < view.getBoundingClientRect().height + VIEWPORT_MARGIN
+      );
+    }
+
+    return {
+      invalidFields: new Set(),
+      viewportListeners: new Set(),
+      measureViewport,
+      isInViewport,
+    };
+  });
   const scrollBy = useCallback(
     (distance: number) =>
       scrollRef.current?.scrollTo({
@@ -51,11 +70,9 @@ export default function ScrollContent({
 
   const isFollowingError = useRef(false);
 
-  const scrollToFirstError = useCallback(async () => {
-    const tops = await Promise.all(
-      [...controls.invalidFields].map(field =>
-        measureTop(field, contentRef.current),
-      ),
+  const scrollToFirstError = useCallback(() => {
+    const tops = [...controls.invalidFields].map(field =>
+      measureTop(field, contentRef.current),
     );
     if (tops.length > 0) {
       scrollRef.current?.scrollTo({
@@ -87,6 +104,10 @@ export default function ScrollContent({
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
+        onLayout={event => {
+          viewportHeight.current = event.nativeEvent.layout.height;
+          notifyViewportListeners();
+        }}
         onContentSizeChange={() => {
           notifyViewportListeners();
           if (isFollowingError.current) {

@@ -1,9 +1,10 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import clsx from 'clsx';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
 import type { TextColor } from '../theme/tones';
 import Typography, { type TypographyVariant } from './Typography';
 
-interface SplitRowProps extends PropsWithChildren {
+interface SplitRowProps extends ViewProps {
   value?: string;
   valueColor?: TextColor;
   valueVariant?: TypographyVariant;
@@ -11,19 +12,27 @@ interface SplitRowProps extends PropsWithChildren {
   detail?: ReactNode;
 }
 
-/** Fills a horizontal row with text and a trailing value. A value that is too wide wraps under the text. */
+/** Text and a trailing value. A value that is too wide wraps under the text. */
 export default function SplitRow({
   value,
   valueColor,
   valueVariant = 'amount',
   detail,
+  className,
   children,
+  ...viewProps
 }: SplitRowProps): ReactElement {
   return (
-    <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
+    <View
+      {...viewProps}
+      className={clsx(
+        'flex-row flex-wrap content-center items-center justify-end gap-x-3 gap-y-1',
+        className,
+      )}
+    >
       <View className="grow basis-[45%] gap-0.5">{children}</View>
       {value || detail ? (
-        <View className="max-w-full items-end gap-0.5">
+        <View className="max-w-full items-end gap-px">
           {value ? (
             <Typography
               variant={valueVariant}

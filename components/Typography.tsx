@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 import { sharedStyles } from '../theme/layout';
 import { TEXT_CLASSES, type TextColor } from '../theme/tones';
@@ -60,9 +60,10 @@ export type TypographyVariant = keyof typeof VARIANTS;
 interface TypographyProps extends Omit<TextProps, 'style'> {
   variant?: TypographyVariant;
   color?: TextColor;
+  ref?: Ref<Text>;
 }
 
-export default function Typography({
+function Typography({
   variant = 'body',
   color,
   className,
@@ -83,3 +84,5 @@ export default function Typography({
     />
   );
 }
+
+export default memo(Typography);

@@ -26,26 +26,30 @@ export default function ValueRow({
   valueColor,
   valueVariant,
 }: ValueRowProps): ReactElement {
+  const labelText = (
+    <Typography color="strong" className="shrink">
+      {label}
+    </Typography>
+  );
   return (
-    <View
+    <SplitRow
       accessible
       testID={`row:${label}`}
-      className="min-h-14 flex-row items-center py-3"
+      className="min-h-14 py-3"
+      value={value}
+      valueColor={valueColor}
+      valueVariant={valueVariant}
+      detail={badge}
     >
-      <SplitRow
-        value={value}
-        valueColor={valueColor}
-        valueVariant={valueVariant}
-        detail={badge}
-      >
+      {labelIcon ? (
         <View className="flex-row items-center gap-1">
-          <Typography color="strong" className="shrink">
-            {label}
-          </Typography>
-          {labelIcon && <Icon icon={labelIcon} color="brand" size={20} />}
+          {labelText}
+          <Icon icon={labelIcon} color="brand" size={20} />
         </View>
-        {caption ? <Typography variant="caption">{caption}</Typography> : null}
-      </SplitRow>
-    </View>
+      ) : (
+        labelText
+      )}
+      {caption ? <Typography variant="caption">{caption}</Typography> : null}
+    </SplitRow>
   );
 }

@@ -8,27 +8,31 @@ import {
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollContext } from '../contexts/ScrollContext';
+import { updateRowWindow } from './rowWindow';
 
 /** A list up to this length is mounted whole, right after its first screenful. */
 const MAX_UNWINDOWED_ROW_COUNT = 15;
+const ALL_ROWS = { start: 0, end: Infinity };
 
 interface WindowedRowsProps<T> {
   items: readonly T[];
   estimatedRowHeight: number;
   renderRow: (item: T, index: number) => ReactElement;
+  /** Keeps added and touched rows mounted, so that their fields keep their focus and state. */
+  isEditable?: boolean;
   /** Keeps a row mounted outside the viewport, for example to scroll to its error. */
   isPinned?: (index: number) => boolean;
 }
 
 /**
  * Mounts only the rows near the viewport of the enclosing `ScrollContent`, and
- * spacers for the others. Unlike `VirtualList`, it does not recycle rows, and a
- * row that was added or touched stays mounted, so fields keep their focus and state.
+ * leaves space for the others. Unlike `VirtualList`, it does not recycle rows.
  */
 export default function WindowedRows<T extends { id: string }>({
   items,
   estimatedRowHeight,
   renderRow,
+  isEditable = false,
   isPinned,
 }: WindowedRowsProps<T>): ReactElement {
   const scroll = useContext(ScrollContext);
@@ -37,62 +41,52 @@ export default function WindowedRows<T extends { id: string }>({
   const [rowHeights] = useState(() => new Map<string, number>());
   const [initialIds] = useState(() => new Set(items.map(({ id }) => id)));
   const [touchedIds] = useState(() => new Set<string>());
-  const [startIndex, setStartIndex] = useState(0);
-  const [endIndex, setEndIndex] = useState(
-    Math.floor(windowHeight / estimatedRowHeight),
-  );
+  const [rowWindow, setRowWindow] = useState({
+    start: 0,
+    end: Math.floor(windowHeight / estimatedRowHeight),
+  });
 
   useEffect(() => {
     if (!scroll || items.length <= MAX_UNWINDOWED_ROW_COUNT) {
-      startTransition(() => {
-        setStartIndex(0);
-        setEndIndex(Infinity);
-      });
+      startTransition(() => setRowWindow(ALL_ROWS));
       return;
     }
-
-    function findIndexAt(y: number): number {
-      let bottom = 0;
-      const index = items.findIndex(({ id }) => {
-        bottom += rowHeights.get(id) ?? estimatedRowHeight;
-        return bottom > y;
-      });
-      return index < 0 ? Infinity : index;
-    }
-
-    const updateWindow = async (): Promise<void> => {
+    const followViewport = (): void => {
       if (containerRef.current) {
-        const viewportTop = -(await scroll.measureOffset(containerRef.current));
-        setStartIndex(findIndexAt(viewportTop - windowHeight / 2));
-        setEndIndex(findIndexAt(viewportTop + windowHeight * 1.5));
+        const viewport = scroll.measureViewport(containerRef.current);
+        const heights = items.map(
+          ({ id }) => rowHeights.get(id) ?? estimatedRowHeight,
+        );
+        setRowWindow(current => updateRowWindow(current, heights, viewport));
       }
     };
-    updateWindow();
-    scroll.viewportListeners.add(updateWindow);
+    followViewport();
+    scroll.viewportListeners.add(followViewport);
     return () => {
-      scroll.viewportListeners.delete(updateWindow);
+      scroll.viewportListeners.delete(followViewport);
     };
-  }, [scroll, items, rowHeights, estimatedRowHeight, windowHeight]);
+  }, [scroll, items, rowHeights, estimatedRowHeight]);
 
-  function renderSlot(item: T, index: number): ReactElement {
-    const { id } = item;
-    const isMounted =
-      (index >= startIndex && index < endIndex) ||
-      touchedIds.has(id) ||
-      !initialIds.has(id) ||
-      isPinned?.(index);
-    if (!isMounted) {
-      return (
-        <View
-          key={`spacer:${id}`}
-          style={{ height: rowHeights.get(id) ?? estimatedRowHeight }}
-        />
-      );
-    }
+  function isMounted(id: string, index: number): boolean {
     return (
+      (index >= rowWindow.start && index < rowWindow.end) ||
+      (isEditable && (touchedIds.has(id) || !initialIds.has(id))) ||
+      Boolean(isPinned?.(index))
+    );
+  }
+
+  const rows: ReactElement[] = [];
+  let skippedHeight = 0;
+  for (const [index, item] of items.entries()) {
+    const { id } = item;
+    if (!isMounted(id, index)) {
+      skippedHeight += rowHeights.get(id) ?? estimatedRowHeight;
+      continue;
+    }
+    rows.push(
       <View
         key={id}
-
+        style={{ marginTop: skippedHeight }}
         onLayout={({ nativeEvent: { layout } }) =>
           rowHeights.set(id, layout.height)
         }
@@ -102,13 +96,18 @@ export default function WindowedRows<T extends { id: string }>({
         }}
       >
         {renderRow(item, index)}
-      </View>
+      </View>,
     );
+    skippedHeight = 0;
   }
 
   return (
-    <View ref={containerRef} collapsable={false}>
-      {items.map(renderSlot)}
+    <View
+      ref={containerRef}
+      collapsable={false}
+      style={{ paddingBottom: skippedHeight }}
+    >
+      {rows}
     </View>
   );
 }

@@ -1,13 +1,19 @@
 import { createContext } from 'react';
-import type { View } from 'react-native';
+import type { HostInstance, View } from 'react-native';
+
+export interface Viewport {
+  top: number;
+  bottom: number;
+}
 
 export interface ScrollControls {
   /** The fields inside the scroll view that currently show an error. */
   invalidFields: Set<View>;
-  /** Called after each scroll and each change of the content's size. */
+  /** Called after each scroll and each change of the viewport's or the content's size. */
   viewportListeners: Set<() => void>;
-  /** Resolves to the distance from the top of the viewport down to the top of `view`. */
-  measureOffset: (view: View) => Promise<number>;
+  /** Returns the edges of the viewport, as distances below the top of `view`. */
+  measureViewport: (view: HostInstance) => Viewport;
+  isInViewport: (view: HostInstance) => boolean;
 }
 
 export const ScrollContext = createContext<ScrollControls | null>(null);

@@ -3,7 +3,7 @@ import { convertQty, getSmallestUnit, type Amount } from '../units';
 import { sumGrams } from './graph';
 import type { RecipeLine } from './records';
 
-interface LineTotals {
+export interface LineTotals {
   grams: number;
   /** Totals of the volume and count lines. If there are any, `grams` is partial. */
   otherAmounts: Amount[];

@@ -41,6 +41,7 @@ export default function CostBreakdownSection({
               style={{ backgroundColor: palette[color] }}
             />
             <SplitRow
+              className="flex-1"
               value={joinDetails(
                 formatMoney(cost),
                 formatPercent(fraction * 100),

@@ -13,6 +13,7 @@ import { toggleItem } from '../../domain/collections';
 import { getLineName } from '../../domain/recipes/graph';
 import type { RecipeDetail } from '../../domain/recipes/queries';
 import type { Scale } from '../../domain/recipes/scale';
+import { getNewHeading } from '../../domain/recipes/totals';
 import { getWeighOutId, type WeighOut } from '../../domain/recipes/weighOut';
 import { useDraftWriter } from '../../hooks/useDraftWriter';
 import type { Navigation } from '../../navigation/types';
@@ -76,7 +77,7 @@ export default function WeighOutList({
         <RowGroup>
           {lines.map((line, index) => (
             <View key={line.id}>
-              <LineHeading lines={lines} index={index} />
+              <LineHeading heading={getNewHeading(lines, index)} />
               <CheckboxRow
                 isLarge
                 label={getLineName(graph, line)}

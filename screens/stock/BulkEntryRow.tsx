@@ -89,24 +89,23 @@ function BulkEntryRow({
 
   return (
     <View role="group" aria-label={name} className="gap-2 py-3">
-      <View className="min-h-[52px] flex-row items-center">
-        <SplitRow
-          value={qty === null ? undefined : formatTotal(qty, unit)}
-          valueColor={isDelivery ? 'success' : undefined}
-          detail={
-            !isDelivery &&
-            entry &&
-            !entry.isCountedSince &&
-            qty !== null &&
-            renderVariance(entry, ingredient, qty)
-          }
-        >
-          <Typography variant="heading">{name}</Typography>
-          <Typography variant="caption">
-            {joinDetails(`${formatAmount(stockQty, unit)} in stock`, pack)}
-          </Typography>
-        </SplitRow>
-      </View>
+      <SplitRow
+        className="min-h-[52px]"
+        value={qty === null ? undefined : formatTotal(qty, unit)}
+        valueColor={isDelivery ? 'success' : undefined}
+        detail={
+          !isDelivery &&
+          entry &&
+          !entry.isCountedSince &&
+          qty !== null &&
+          renderVariance(entry, ingredient, qty)
+        }
+      >
+        <Typography variant="heading">{name}</Typography>
+        <Typography variant="caption">
+          {joinDetails(`${formatAmount(stockQty, unit)} in stock`, pack)}
+        </Typography>
+      </SplitRow>
       {/* The key stops a recycled row from carrying the focus over to another ingredient. */}
       <FieldRow key={id}>
         {pack || entry?.packs ? renderField('packs', 'Packs') : null}

@@ -194,6 +194,47 @@ describe('the scaler', () => {
     expect(screen.getAllByText('375 g')).toHaveLength(2);
   });
 
+  test('weighs out a sub-recipe at the amount needed', async () => {
+    await pressButtons('Pâte fermentée', '3×', 'Weigh out Pâte fermentée');
+    expect(screen.getByRole('checkbox', { name: 'Water' })).toHaveTextContent(
+      'Water375 g',
+    );
+  });
+
+  test.each(['Weigh out', 'Log Batch', 'Estimate Cost'])(
+    'disables %s while the multiplier is invalid',
+    async name => {
+      await fillFields({ Multiplier: '0' });
+      expect(screen.getByRole('button', { name })).toBeDisabled();
+      await fillFields({ Multiplier: '0.5' });
+      expect(screen.getByRole('button', { name })).toBeEnabled();
+    },
+  );
+
+  test.each([
+    ['Total weight', { 'Total weight': '3950' }, '1.2 kg'],
+    [
+      'Pieces',
+      { Pieces: '8', 'Piece weight': '790', 'Loss %': '20' },
+      '2.4 kg',
+    ],
+    ['One line', { 'I have': '375' }, '200 g'],
+  ])('scales by %s', async (mode, fields, expectedWater) => {
+    await pressButtons('More');
+    await pressControl('radio', mode);
+    await fillFields(fields);
+    expect(readRow('Water')[1]).toBe(expectedWater);
+  });
+
+  test('keeps the target servings when an edit changes the yield', async () => {
+    await pressControl('radio', 'Target servings');
+    await fillFields({ 'Target servings': '4' });
+    await pressButtons('Edit');
+    await fillFields({ 'Base yield': '8' });
+    await pressButtons('Save');
+    expect(readRow('Water')[1]).toBe('300 g');
+  });
+
   test('counts sub-recipes in hydration and prefermented flour', () => {
     expect([...readRow('Hydration'), ...readRow('Prefermented flour')]).toEqual(
       ['58%', '10%'],

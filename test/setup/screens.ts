@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { Text, View } from 'react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
 
@@ -16,3 +17,10 @@ jest.mock(
 
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
+
+// React Native's mocks lack this method. Nothing is laid out, so every view is at the origin.
+for (const Component of [Text, View]) {
+  Object.assign(Component.prototype, {
+    getBoundingClientRect: () => ({ top: 0, height: 0 }),
+  });
+}

@@ -41,6 +41,7 @@ export default function LineListEditor({
       <WindowedRows
         items={fields}
         estimatedRowHeight={LINE_CARD_HEIGHT}
+        isEditable
         isPinned={index => errors.lines?.[index] !== undefined}
         renderRow={({ id, type, reviewNote }, index) => (
           <View className="pb-3">

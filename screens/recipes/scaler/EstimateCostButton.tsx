@@ -3,7 +3,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
 import ActionButton from '../../../components/ActionButton';
 import type { Navigation } from '../../../navigation/types';
-import { useScale } from './ScaleProvider';
+import { useScaleButton } from './scaleStore';
 
 interface EstimateCostButtonProps {
   recipeId: string;
@@ -13,17 +13,15 @@ export default function EstimateCostButton({
   recipeId,
 }: EstimateCostButtonProps): ReactElement {
   const navigation = useNavigation<Navigation>();
-  const { scale } = useScale();
+  const buttonProps = useScaleButton(scale =>
+    navigation.navigate('CostEstimator', { recipeId, scale }),
+  );
   return (
     <ActionButton
       label="Estimate Cost"
       icon={Calculator}
       variant="secondary"
-      disabled={!scale.ok}
-      onPress={() =>
-        scale.ok &&
-        navigation.navigate('CostEstimator', { recipeId, scale: scale.value })
-      }
+      {...buttonProps}
     />
   );
 }

@@ -65,7 +65,7 @@ export default function RecipeScaler({
             <Card className="px-4">
               <ScaledLines
                 graph={graph}
-                lines={lines}
+                recipeId={recipe.id}
                 basisGrams={basisGrams}
               />
               <ScaledTotals formula={formula} />

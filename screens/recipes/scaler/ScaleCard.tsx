@@ -5,14 +5,11 @@ import Card from '../../../components/Card';
 import Notice from '../../../components/Notice';
 import type { Option } from '../../../components/options';
 import SegmentedControl from '../../../components/SegmentedControl';
-import Typography from '../../../components/Typography';
-import { formatServings } from '../../../domain/amounts';
-import { formatDecimal } from '../../../domain/numbers/formatNumber';
 import type { RecipeDetail } from '../../../domain/recipes/queries';
 import type { ScaleMode } from '../../../domain/recipes/scale';
-import { joinDetails } from '../../../domain/text';
+import ScaledYield from './ScaledYield';
 import ScaleFields from './ScaleFields';
-import { useScale } from './ScaleProvider';
+import { useScaleState } from './scaleStore';
 
 const MAIN_MODES: Option<ScaleMode>[] = [
   { value: 'multiplier', label: 'Multiplier' },
@@ -25,40 +22,37 @@ const EXTRA_MODES: Option<ScaleMode>[] = [
 ];
 
 export default function ScaleCard(detail: RecipeDetail): ReactElement {
-  const { form, scale, changeMode } = useScale();
-  const [hasExtraModes, setHasExtraModes] = useState(form.mode === 'pieces');
-  const isModeUnavailable =
-    !scale.ok && Object.keys(scale.fieldErrors).length === 0;
+  const mode = useScaleState(({ form }) => form.mode);
+  const changeMode = useScaleState(state => state.changeMode);
+  const unavailableReason = useScaleState(({ scale }) =>
+    !scale.ok && Object.keys(scale.fieldErrors).length === 0
+      ? scale.message
+      : null,
+  );
+  const [hasExtraModes, setHasExtraModes] = useState(mode === 'pieces');
   return (
     <Card className="gap-3 px-4 pb-1 pt-4">
       <SegmentedControl
         label="Scale by"
         options={MAIN_MODES}
-        value={form.mode}
+        value={mode}
         onChange={changeMode}
       />
       {hasExtraModes && (
         <SegmentedControl
           label="Or scale by"
           options={EXTRA_MODES}
-          value={form.mode}
+          value={mode}
           onChange={changeMode}
         />
       )}
-      {isModeUnavailable ? (
-        <Notice tone="warning" message={scale.message} />
+      {unavailableReason ? (
+        <Notice tone="warning" message={unavailableReason} />
       ) : (
         <ScaleFields {...detail} />
       )}
       <View className="min-h-12 flex-row items-center gap-2">
-        <Typography variant="emphasis" className="flex-1">
-          {scale.ok &&
-            joinDetails(
-              `Makes ${formatServings(scale.value.quantity, detail.formula.recipe.yieldLabel)}`,
-              form.mode !== 'multiplier' &&
-                `${formatDecimal(scale.value.factor)}×`,
-            )}
-        </Typography>
+        <ScaledYield />
         {!hasExtraModes && (
           <ActionButton
             label="More"

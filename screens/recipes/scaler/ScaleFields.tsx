@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import ButtonRow from '../../../components/ButtonRow';
-import Chip from '../../../components/Chip';
 import FieldRow from '../../../components/fields/FieldRow';
 import SearchSelectField from '../../../components/fields/SearchSelectField';
 import SelectField from '../../../components/fields/SelectField';
-import TextField from '../../../components/fields/TextField';
 import { toUnitOptions } from '../../../components/options';
+import { formatAmount } from '../../../domain/amounts';
 import { getLineName } from '../../../domain/recipes/graph';
 import type { RecipeDetail } from '../../../domain/recipes/queries';
-import { formatAmount } from '../../../domain/amounts';
 import { joinDetails } from '../../../domain/text';
 import { listFamilyUnits } from '../../../domain/units';
-import { useScale } from './ScaleProvider';
+import MultiplierChip from './MultiplierChip';
+import ScaleNumberField from './ScaleNumberField';
+import { useScaleState } from './scaleStore';
 
 const MULTIPLIER_PRESETS = [0.5, 2, 3];
 
@@ -19,64 +19,48 @@ export default function ScaleFields({
   formula,
   graph,
 }: RecipeDetail): ReactElement {
-  const { form, scale, updateForm, changeMode } = useScale();
-  const errors = scale.ok ? {} : scale.fieldErrors;
-
-  function renderNumberField(
-    field: 'amount' | 'pieces' | 'lossPct',
-    label: string,
-    suffix?: string,
-  ): ReactElement {
-    return (
-      <TextField
-        label={label}
-        suffix={suffix}
-        isNumeric
-        value={form[field]}
-        error={errors[field]}
-        onChangeText={text => updateForm({ [field]: text })}
-      />
-    );
-  }
+  const mode = useScaleState(({ form }) => form.mode);
+  const unit = useScaleState(({ form }) => form.unit);
+  const lineId = useScaleState(({ form }) => form.lineId);
+  const lineError = useScaleState(({ scale }) =>
+    scale.ok ? undefined : scale.fieldErrors.lineId,
+  );
+  const updateForm = useScaleState(state => state.updateForm);
+  const changeMode = useScaleState(state => state.changeMode);
 
   function renderAmountFields(label: string): ReactElement {
     return (
       <FieldRow>
-        {renderNumberField('amount', label)}
+        <ScaleNumberField field="amount" label={label} />
         <SelectField
           label="Unit"
-          options={toUnitOptions(listFamilyUnits(form.unit))}
-          value={form.unit}
-          onChange={unit => updateForm({ unit })}
+          options={toUnitOptions(listFamilyUnits(unit))}
+          value={unit}
+          onChange={newUnit => updateForm({ unit: newUnit })}
         />
       </FieldRow>
     );
   }
 
-  switch (form.mode) {
+  switch (mode) {
     case 'multiplier':
       return (
         <>
-          {renderNumberField('amount', 'Multiplier')}
+          <ScaleNumberField field="amount" label="Multiplier" />
           <ButtonRow>
             {MULTIPLIER_PRESETS.map(preset => (
-              <Chip
-                key={preset}
-                label={`${preset}×`}
-                isSelected={scale.ok && scale.value.factor === preset}
-                onPress={() =>
-                  updateForm({ amount: String(preset), storedAmount: preset })
-                }
-              />
+              <MultiplierChip key={preset} multiplier={preset} />
             ))}
           </ButtonRow>
         </>
       );
     case 'servings':
-      return renderNumberField(
-        'amount',
-        'Target servings',
-        formula.recipe.yieldLabel,
+      return (
+        <ScaleNumberField
+          field="amount"
+          label="Target servings"
+          suffix={formula.recipe.yieldLabel}
+        />
       );
     case 'totalWeight':
       return renderAmountFields('Total weight');
@@ -84,10 +68,14 @@ export default function ScaleFields({
       return (
         <>
           <FieldRow>
-            {renderNumberField('pieces', 'Pieces')}
-            {renderNumberField('amount', 'Piece weight', form.unit)}
+            <ScaleNumberField field="pieces" label="Pieces" />
+            <ScaleNumberField
+              field="amount"
+              label="Piece weight"
+              suffix={unit}
+            />
           </FieldRow>
-          {renderNumberField('lossPct', 'Loss %', 'optional')}
+          <ScaleNumberField field="lossPct" label="Loss %" suffix="optional" />
         </>
       );
     case 'line':
@@ -106,9 +94,9 @@ export default function ScaleFields({
                 formatAmount(line.qty, line.unit),
               ),
             }))}
-            value={form.lineId}
-            error={errors.lineId}
-            onChange={lineId => changeMode('line', lineId)}
+            value={lineId}
+            error={lineError}
+            onChange={newLineId => changeMode('line', newLineId)}
           />
           {renderAmountFields('I have')}
         </>

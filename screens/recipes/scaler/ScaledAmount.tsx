@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { Text } from 'react-native';
 import Typography from '../../../components/Typography';
 import {
   formatAmount,
@@ -6,9 +7,12 @@ import {
   isDisplayLossy,
 } from '../../../domain/amounts';
 import type { Unit } from '../../../domain/units';
-import { useDisplayedScale } from './ScaleProvider';
+import { selectFactor, useDisplayedScale } from './scaleStore';
 
-export interface ScaledAmountProps {
+/** Stands in for an amount while the scale is invalid. */
+export const NO_AMOUNT = '–';
+
+interface ScaledAmountProps {
   baseQty: number;
   unit: Unit;
 }
@@ -17,12 +21,18 @@ export default function ScaledAmount({
   baseQty,
   unit,
 }: ScaledAmountProps): ReactElement {
-  const scale = useDisplayedScale();
-  const qty = scale ? baseQty * scale.factor : null;
+  const textRef = useRef<Text>(null);
+  const factor = useDisplayedScale(selectFactor, textRef);
+  const qty = factor === undefined ? null : baseQty * factor;
   return (
     <>
-      <Typography variant="amount" className="text-right">
-        {qty === null ? '–' : formatAmount(qty, unit)}
+      {/* With a minimum width, the name beside the amount keeps its layout while the baker types. */}
+      <Typography
+        ref={textRef}
+        variant="amount"
+        className="min-w-24 text-right"
+      >
+        {qty === null ? NO_AMOUNT : formatAmount(qty, unit)}
       </Typography>
       {qty !== null && isDisplayLossy(qty, unit) && (
         <Typography variant="caption">

@@ -1,72 +1,61 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import Separator from '../../../components/Separator';
 import WindowedRows from '../../../components/WindowedRows';
-import { calculateLinePercent } from '../../../domain/recipes/bakersPercent';
-import { calculateSubRecipeFactor } from '../../../domain/recipes/expandRecipes';
+import { toggleItem } from '../../../domain/collections';
+import type { RecipeGraph } from '../../../domain/recipes/graph';
 import {
-  getFormula,
-  getLineName,
-  type RecipeGraph,
-} from '../../../domain/recipes/graph';
-import type { RecipeLine } from '../../../domain/recipes/records';
+  listOutlineRows,
+  type OutlineRow,
+} from '../../../domain/recipes/outline';
 import { ROW_HEIGHT } from '../../../theme/layout';
 import LineHeading from '../LineHeading';
+import Indent from './Indent';
 import ScaledLineRow from './ScaledLineRow';
-import SubRecipeRow from './SubRecipeRow';
+import WeighSubRecipeButton from './WeighSubRecipeButton';
 
 interface ScaledLinesProps {
   graph: RecipeGraph;
-  lines: RecipeLine[];
-  /** Batches of these lines in one batch of the top-level recipe. */
-  baseFactor?: number;
-  basisGrams?: number | null;
+  recipeId: string;
+  /** The flour weight of which the recipe's own lines are shown as percents. */
+  basisGrams: number | null;
 }
 
+/** One flat list, so that only the rows near the viewport are mounted, however many sub-recipes are expanded. */
 export default function ScaledLines({
   graph,
-  lines,
-  baseFactor = 1,
-  basisGrams = null,
+  recipeId,
+  basisGrams,
 }: ScaledLinesProps): ReactElement {
-  function renderLine(line: RecipeLine): ReactElement {
-    const rowProps = {
-      name: getLineName(graph, line),
-      baseQty: line.qty * baseFactor,
-      unit: line.unit,
-      percent: calculateLinePercent(line, basisGrams),
-    };
-    if (line.subRecipeId === null) {
-      return <ScaledLineRow {...rowProps} />;
+  const [expandedIds, setExpandedIds] = useState<string[]>([]);
+  const rows = useMemo(
+    () => listOutlineRows(graph, recipeId, expandedIds),
+    [graph, recipeId, expandedIds],
+  );
+
+  function renderContent(row: OutlineRow): ReactElement {
+    if (row.kind === 'footer') {
+      return (
+        <WeighSubRecipeButton recipe={row.recipe} baseFactor={row.baseFactor} />
+      );
     }
-    const formula = getFormula(graph, line.subRecipeId);
-    const subRecipeFactor =
-      baseFactor * calculateSubRecipeFactor(formula, line);
     return (
-      <SubRecipeRow
-        {...rowProps}
-        recipe={formula.recipe}
-        baseFactor={subRecipeFactor}
-      >
-        <ScaledLines
-          graph={graph}
-          lines={formula.lines}
-          baseFactor={subRecipeFactor}
+      <>
+        {!row.isFirst && <Separator />}
+        <LineHeading heading={row.heading} />
+        <ScaledLineRow
+          row={row}
+          basisGrams={row.depth === 0 ? basisGrams : null}
+          onToggle={() => setExpandedIds(ids => toggleItem(ids, row.id))}
         />
-      </SubRecipeRow>
+      </>
     );
   }
 
   return (
     <WindowedRows
-      items={lines}
+      items={rows}
       estimatedRowHeight={ROW_HEIGHT}
-      renderRow={(line, index) => (
-        <>
-          {index > 0 && <Separator />}
-          <LineHeading lines={lines} index={index} />
-          {renderLine(line)}
-        </>
-      )}
+      renderRow={row => <Indent depth={row.depth}>{renderContent(row)}</Indent>}
     />
   );
 }

@@ -6,7 +6,7 @@ import ButtonRow from '../../../components/ButtonRow';
 import type { Recipe } from '../../../domain/recipes/records';
 import type { Navigation } from '../../../navigation/types';
 import { useOpenWeighOut } from '../useOpenWeighOut';
-import { useScale } from './ScaleProvider';
+import { useScaleButton } from './scaleStore';
 
 interface ScalerFooterProps {
   recipe: Recipe;
@@ -17,7 +17,10 @@ export default function ScalerFooter({
 }: ScalerFooterProps): ReactElement {
   const navigation = useNavigation<Navigation>();
   const openWeighOut = useOpenWeighOut();
-  const { scale } = useScale();
+  const weighOut = useScaleButton(scale => openWeighOut(recipe, scale));
+  const logBatch = useScaleButton(scale =>
+    navigation.navigate('LogEdit', { recipeId: recipe.id, scale }),
+  );
   return (
     <ButtonRow>
       <ActionButton
@@ -25,20 +28,10 @@ export default function ScalerFooter({
         icon={Scale}
         variant="secondary"
         className="grow"
-        disabled={!scale.ok || recipe.lineCount === 0}
-        onPress={() => scale.ok && openWeighOut(recipe, scale.value)}
+        disabled={weighOut.disabled || recipe.lineCount === 0}
+        onPress={weighOut.onPress}
       />
-      <ActionButton
-        label="Log Batch"
-        disabled={!scale.ok}
-        onPress={() =>
-          scale.ok &&
-          navigation.navigate('LogEdit', {
-            recipeId: recipe.id,
-            scale: scale.value,
-          })
-        }
-      />
+      <ActionButton label="Log Batch" {...logBatch} />
     </ButtonRow>
   );
 }

@@ -3,9 +3,9 @@ import ActionButton from '../../../components/ActionButton';
 import type { Recipe } from '../../../domain/recipes/records';
 import { scaleByFactor } from '../../../domain/recipes/scale';
 import { useOpenWeighOut } from '../useOpenWeighOut';
-import { useScale } from './ScaleProvider';
+import { useScaleButton } from './scaleStore';
 
-export interface WeighSubRecipeButtonProps {
+interface WeighSubRecipeButtonProps {
   recipe: Recipe;
   baseFactor: number;
 }
@@ -15,19 +15,14 @@ export default function WeighSubRecipeButton({
   baseFactor,
 }: WeighSubRecipeButtonProps): ReactElement {
   const openWeighOut = useOpenWeighOut();
-  const { scale } = useScale();
+  const buttonProps = useScaleButton(({ factor }) =>
+    openWeighOut(recipe, scaleByFactor(recipe, baseFactor * factor)),
+  );
   return (
     <ActionButton
       label={`Weigh out ${recipe.name}`}
       variant="text"
-      disabled={!scale.ok}
-      onPress={() =>
-        scale.ok &&
-        openWeighOut(
-          recipe,
-          scaleByFactor(recipe, baseFactor * scale.value.factor),
-        )
-      }
+      {...buttonProps}
     />
   );
 }

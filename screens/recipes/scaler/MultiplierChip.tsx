@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import Chip from '../../../components/Chip';
+import { selectFactor, useScaleState } from './scaleStore';
+
+interface MultiplierChipProps {
+  multiplier: number;
+}
+
+export default function MultiplierChip({
+  multiplier,
+}: MultiplierChipProps): ReactElement {
+  const isSelected = useScaleState(state => selectFactor(state) === multiplier);
+  const updateForm = useScaleState(state => state.updateForm);
+  return (
+    <Chip
+      label={`${multiplier}×`}
+      isSelected={isSelected}
+      onPress={() =>
+        updateForm({ amount: String(multiplier), storedAmount: multiplier })
+      }
+    />
+  );
+}

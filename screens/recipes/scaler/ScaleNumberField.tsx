@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import TextField from '../../../components/fields/TextField';
+import { useScaleState } from './scaleStore';
+
+interface ScaleNumberFieldProps {
+  field: 'amount' | 'pieces' | 'lossPct';
+  label: string;
+  suffix?: string;
+}
+
+export default function ScaleNumberField({
+  field,
+  ...fieldProps
+}: ScaleNumberFieldProps): ReactElement {
+  const text = useScaleState(({ form }) => form[field]);
+  const error = useScaleState(({ scale }) =>
+    scale.ok ? undefined : scale.fieldErrors[field],
+  );
+  const updateForm = useScaleState(state => state.updateForm);
+  return (
+    <TextField
+      {...fieldProps}
+      isNumeric
+      value={text}
+      error={error}
+      onChangeText={newText => updateForm({ [field]: newText })}
+    />
+  );
+}
