@@ -6,23 +6,21 @@ import {
   type ReactElement,
 } from 'react';
 import ActionButton from '../../components/ActionButton';
-import Notice from '../../components/Notice';
 import Screen from '../../components/Screen';
-import Typography from '../../components/Typography';
 import SearchableList from '../../components/SearchableList';
 import type { Ingredient } from '../../domain/ingredients/records';
 import type { Result } from '../../domain/result';
 import {
-  listValidRows,
   sortForEntry,
   type BulkEntries,
   type BulkEntryKind,
-  type BulkRow,
 } from '../../domain/stock/bulkEntry';
-import { formatCount } from '../../domain/text';
 import { useNameSearch } from '../../hooks/useNameSearch';
-import { useConfirm, useToast } from '../../hooks/useServices';
+import { useToast } from '../../hooks/useServices';
 import BulkEntryRow from './BulkEntryRow';
+import BulkEntrySummary, { type FormatSummary } from './BulkEntrySummary';
+import ClearEntriesButton from './ClearEntriesButton';
+import UnfinishedDeliveryNotice from './UnfinishedDeliveryNotice';
 import { useBulkEntries } from './useBulkEntries';
 
 export interface BulkEntryEditorProps {
@@ -32,7 +30,7 @@ export interface BulkEntryEditorProps {
   storedEntries: BulkEntries;
   /** Fills the rows that the unfinished draft leaves blank. */
   prefill?: BulkEntries;
-  formatSummary: (rows: BulkRow[], ingredients: Ingredient[]) => string;
+  formatSummary: FormatSummary;
   onSave: (entries: BulkEntries) => Promise<Result<unknown>>;
 }
 
@@ -45,40 +43,21 @@ export default function BulkEntryEditor({
   formatSummary,
   onSave,
 }: BulkEntryEditorProps): ReactElement {
-  const requestConfirmation = useConfirm();
   const { setToast } = useToast();
   const [initialEntries] = useState({ ...prefill, ...storedEntries });
-  const { entries, updateEntry, clearEntries, flushEntries } = useBulkEntries(
-    kind,
-    initialEntries,
-  );
+  const { store, flushDraft } = useBulkEntries(kind, initialEntries);
   const sortedIngredients = useMemo(
     () => sortForEntry(ingredients, kind, initialEntries),
     [ingredients, kind, initialEntries],
   );
   const search = useNameSearch(sortedIngredients);
-  const draftOnlyIngredients = prefill
-    ? ingredients.filter(
-        ({ id }) => id in storedEntries && id in entries && !(id in prefill),
-      )
-    : [];
   const isSaving = useRef(false);
-
-  const summary = useMemo(
-    () => formatSummary(listValidRows(entries, ingredients), ingredients),
-    [formatSummary, entries, ingredients],
-  );
 
   const renderRow = useCallback(
     ({ item }: { item: Ingredient }) => (
-      <BulkEntryRow
-        kind={kind}
-        ingredient={item}
-        entry={entries[item.id]}
-        onChange={updateEntry}
-      />
+      <BulkEntryRow kind={kind} ingredient={item} store={store} />
     ),
-    [kind, entries, updateEntry],
+    [kind, store],
   );
 
   async function saveEntries(): Promise<void> {
@@ -86,7 +65,8 @@ export default function BulkEntryEditor({
       return;
     }
     isSaving.current = true;
-    const result = await onSave(flushEntries());
+    flushDraft();
+    const result = await onSave(store.getState().entries);
     if (result.ok) {
       return;
     }
@@ -100,31 +80,17 @@ export default function BulkEntryEditor({
     }
   }
 
-  async function confirmClear(): Promise<void> {
-    if (
-      await requestConfirmation({
-        title: `Clear this ${kind}?`,
-        message: 'Everything typed here goes. Stock stays as it is.',
-        confirmLabel: 'Clear all',
-      })
-    ) {
-      clearEntries();
-    }
-  }
-
   return (
     <Screen
       title={title}
-      actions={
-        Object.keys(entries).length > 0 && (
-          <ActionButton label="Clear" variant="text" onPress={confirmClear} />
-        )
-      }
+      actions={<ClearEntriesButton kind={kind} store={store} />}
       footer={
         <>
-          <Typography variant="caption" className="text-center">
-            {summary}
-          </Typography>
+          <BulkEntrySummary
+            store={store}
+            ingredients={ingredients}
+            formatSummary={formatSummary}
+          />
           <ActionButton label="Save" onPress={saveEntries} />
         </>
       }
@@ -134,26 +100,13 @@ export default function BulkEntryEditor({
         search={search}
         renderItem={renderRow}
         toolbar={
-          draftOnlyIngredients.length > 0 && (
-            <>
-              <Notice
-                tone="warning"
-                message={`${formatCount(draftOnlyIngredients.length, 'item')} from an unfinished delivery will be saved with this order.`}
-              />
-              <ActionButton
-                label="Keep only this order"
-                variant="text"
-                onPress={() =>
-                  draftOnlyIngredients.forEach(ingredient =>
-                    updateEntry(ingredient, {
-                      packs: '',
-                      loose: '',
-                      price: '',
-                    }),
-                  )
-                }
-              />
-            </>
+          prefill && (
+            <UnfinishedDeliveryNotice
+              store={store}
+              draftIngredients={ingredients.filter(
+                ({ id }) => id in storedEntries && !(id in prefill),
+              )}
+            />
           )
         }
       />

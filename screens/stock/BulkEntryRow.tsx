@@ -1,5 +1,6 @@
-import { memo, startTransition, useOptimistic, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import Badge from '../../components/Badge';
 import FieldRow from '../../components/fields/FieldRow';
 import TextField from '../../components/fields/TextField';
@@ -20,13 +21,12 @@ import {
 import { getDeliveryPriceUnit } from '../../domain/stock/delivery';
 import { joinDetails } from '../../domain/text';
 import { describeLaterMovements } from './describeLaterMovements';
-import type { UpdateEntry } from './useBulkEntries';
+import type { BulkEntryStore } from './useBulkEntries';
 
 interface BulkEntryRowProps {
   kind: BulkEntryKind;
   ingredient: Ingredient;
-  entry: BulkEntry | undefined;
-  onChange: UpdateEntry;
+  store: BulkEntryStore;
 }
 
 function renderVariance(
@@ -48,12 +48,11 @@ function renderVariance(
 function BulkEntryRow({
   kind,
   ingredient,
-  entry: listEntry,
-  onChange,
+  store,
 }: BulkEntryRowProps): ReactElement {
-  // The row updates at once, and the list and its totals in a transition.
-  const [entry, setEntry] = useOptimistic(listEntry);
   const { id, name, unit, stockQty, packPrice, unitPrice } = ingredient;
+  const entry = useStore(store, ({ entries }) => entries[id]);
+  const updateEntry = useStore(store, state => state.updateEntry);
   const pack = formatPack(ingredient);
   const parsed = entry && parseBulkEntry(entry, ingredient);
   const qty = parsed?.ok ? parsed.value.qty : null;
@@ -78,11 +77,7 @@ function BulkEntryRow({
             ? 'Check this'
             : undefined
         }
-        onChangeText={text =>
-          startTransition(() =>
-            setEntry(onChange(ingredient, { [field]: text })),
-          )
-        }
+        onChangeText={text => updateEntry(ingredient, { [field]: text })}
       />
     );
   }

@@ -1,62 +1,52 @@
-import { useCallback, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import type { Ingredient } from '../../domain/ingredients/records';
 import {
   updateBulkEntry,
   type BulkEntries,
-  type BulkEntry,
   type BulkEntryKind,
   type BulkEntryText,
 } from '../../domain/stock/bulkEntry';
 import { useDraftWriter } from '../../hooks/useDraftWriter';
 
-/** Returns the row's new entry, or undefined if the row is now blank. */
-export type UpdateEntry = (
-  ingredient: Ingredient,
-  text: Partial<BulkEntryText>,
-) => BulkEntry | undefined;
-
-interface BulkEntriesState {
-  /** May lag behind the keyboard, because rows update it in a transition. */
+interface BulkEntryState {
   entries: BulkEntries;
-  updateEntry: UpdateEntry;
+  updateEntry: (ingredient: Ingredient, text: Partial<BulkEntryText>) => void;
   clearEntries: () => void;
-  /** Writes the pending draft and returns everything typed so far. */
-  flushEntries: () => BulkEntries;
+}
+
+export type BulkEntryStore = StoreApi<BulkEntryState>;
+
+export function selectHasEntries({ entries }: BulkEntryState): boolean {
+  return Object.keys(entries).length > 0;
+}
+
+function createBulkEntryStore(initialEntries: BulkEntries): BulkEntryStore {
+  return createStore(set => ({
+    entries: initialEntries,
+    updateEntry: (ingredient, text) =>
+      set(({ entries }) => ({
+        entries: updateBulkEntry(entries, ingredient, text),
+      })),
+    clearEntries: () => set({ entries: {} }),
+  }));
 }
 
 /** Holds the typed rows, and stores them as a draft from the first edit on. */
 export function useBulkEntries(
   kind: BulkEntryKind,
   initialEntries: BulkEntries,
-): BulkEntriesState {
-  const [entries, setEntries] = useState(initialEntries);
-  const latestEntries = useRef(initialEntries);
+): { store: BulkEntryStore; flushDraft: () => void } {
+  const [store] = useState(() => createBulkEntryStore(initialEntries));
   const { scheduleWrite, flushWrite } = useDraftWriter(kind);
 
-  const replaceEntries = useCallback(
-    (newEntries: BulkEntries) => {
-      latestEntries.current = newEntries;
-      setEntries(newEntries);
-      scheduleWrite(Object.keys(newEntries).length > 0 ? newEntries : null);
-    },
-    [scheduleWrite],
+  useEffect(
+    () =>
+      store.subscribe(state =>
+        scheduleWrite(selectHasEntries(state) ? state.entries : null),
+      ),
+    [store, scheduleWrite],
   );
 
-  const updateEntry = useCallback<UpdateEntry>(
-    (ingredient, text) => {
-      replaceEntries(updateBulkEntry(latestEntries.current, ingredient, text));
-      return latestEntries.current[ingredient.id];
-    },
-    [replaceEntries],
-  );
-
-  return {
-    entries,
-    updateEntry,
-    clearEntries: () => replaceEntries({}),
-    flushEntries() {
-      flushWrite();
-      return latestEntries.current;
-    },
-  };
+  return { store, flushDraft: flushWrite };
 }
