@@ -1,7 +1,6 @@
 import {
   createContext,
   useContext,
-  useDeferredValue,
   useMemo,
   type PropsWithChildren,
   type ReactElement,
@@ -64,13 +63,10 @@ export default function EstimateFiguresProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const { control } = useFormContext<EstimateForm>();
-  // Deferred, so that calculating and rendering the results never delays a keystroke.
-  const values = useDeferredValue(
-    useWatch({
-      control,
-      name: ['products', 'overheads', 'marginPct', 'storedMarginPct'],
-    }),
-  );
+  const values = useWatch({
+    control,
+    name: ['products', 'overheads', 'marginPct', 'storedMarginPct'],
+  });
   const form = useMemo((): EstimateForm => {
     const [products, overheads, marginPct, storedMarginPct] = values;
     return { products, overheads, marginPct, storedMarginPct };

@@ -1,28 +1,19 @@
-import type { ReactElement } from 'react';
-import CostBreakdownSection from './CostBreakdownSection';
+import { useDeferredValue, type ReactElement } from 'react';
+import CostDetails from './CostDetails';
 import { useEstimateFigures } from './EstimateFiguresProvider';
-import LineCostSection from './LineCostSection';
 import PriceSection from './PriceSection';
 
 export default function EstimateResults(): ReactElement | null {
   const figures = useEstimateFigures();
+  // The details start about a screen below the last field, so they follow after the price.
+  const deferredFigures = useDeferredValue(figures);
   if (!figures) {
     return null;
   }
-  const { graph, costs, hasValidOverheads } = figures;
   return (
     <>
       <PriceSection figures={figures} />
-      {hasValidOverheads && (
-        <CostBreakdownSection graph={graph} costs={costs} />
-      )}
-      {costs.products.map((product, index) => (
-        <LineCostSection
-          key={`${index}/${product.recipeId}`}
-          graph={graph}
-          product={product}
-        />
-      ))}
+      {deferredFigures && <CostDetails figures={deferredFigures} />}
     </>
   );
 }
