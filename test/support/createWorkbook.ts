@@ -4,6 +4,9 @@ const RELATIONSHIPS =
   'http://schemas.openxmlformats.org/officeDocument/2006/relationships';
 
 function toCellXml(cell, reference) {
+  if (cell.error) {
+    return `<c r="${reference}" t="e"><f>A1</f><v>${cell.error}</v></c>`;
+  }
   return typeof cell === 'number'
     ? `<c r="${reference}"><v>${cell}</v></c>`
     : `<c r="${reference}" t="inlineStr"><is><t>${cell}</t></is></c>`;

@@ -102,6 +102,16 @@ test('a workbook number is never ambiguous', async () => {
   expect(fields.stockQty).toBe('1.1250');
 });
 
+test('keeps the error in a workbook cell, as a CSV file does', async () => {
+  const [fields] = await readFields(
+    createWorkbook([
+      ['Name', 'Stock'],
+      ['Épeautre', { error: '#N/A' }],
+    ]),
+  );
+  expect(fields).toEqual({ name: 'Épeautre', stockQty: '#N/A' });
+});
+
 test('keeps the quotes in a pasted cell', async () => {
   const fields = await readFields('Name\tUnit\n"00" flour\tkg\nSalt\tg');
   expect(fields.map(({ name }) => name)).toEqual(['"00" flour', 'Salt']);

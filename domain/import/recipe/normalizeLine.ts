@@ -14,6 +14,11 @@ const LEADING_NUMBER_WORD = new RegExp(
   `^(?:${NUMBER_WORDS.join('|')})(?=$| (?!spice|grain|seed))`,
   'i',
 );
+/** The "a" of "plus a pinch" and the "two" of "and two yolks". Captures what precedes it, and the word. */
+const ADDED_NUMBER_WORD = new RegExp(
+  `(\\+ ?|\\b(?:plus|minus|less|and) )(an?|${NUMBER_WORDS.join('|')})(?= (?:extra |more )?(?:${UNIT}|(?:egg|yolk)s?\\b))`,
+  'gi',
+);
 
 type Rewrite = [pattern: RegExp, replacement: string];
 
@@ -128,16 +133,26 @@ export function removeMarkup(text: string): string {
   return applyRewrites(halfWidth, MARKUP_REWRITES);
 }
 
+/** `word` is one of `NUMBER_WORDS`, or "a" or "an". */
+function toDigits(word: string): string {
+  return String(Math.max(NUMBER_WORDS.indexOf(word.toLowerCase()), 0) + 1);
+}
+
 export function replaceLeadingNumberWord(text: string): string {
-  return text.replace(LEADING_NUMBER_WORD, word =>
-    String(NUMBER_WORDS.indexOf(word.toLowerCase()) + 1),
+  return text.replace(LEADING_NUMBER_WORD, toDigits);
+}
+
+function replaceAddedNumberWords(text: string): string {
+  return text.replace(
+    ADDED_NUMBER_WORD,
+    (_match, conjunction: string, word: string) => conjunction + toDigits(word),
   );
 }
 
 /** Rewrites the spellings of an amount into those that `amountPatterns` matches. */
 export function normalizeLine(text: string): string {
   return applyRewrites(
-    replaceLeadingNumberWord(removeMarkup(text)),
+    replaceAddedNumberWords(replaceLeadingNumberWord(removeMarkup(text))),
     AMOUNT_REWRITES,
   );
 }

@@ -103,6 +103,9 @@ test.each([
 });
 
 test.each([
+  ['4 grams plus a pinch salt', /unclear/],
+  ['100 g less a spoonful sugar', /unclear/],
+  ['100g + a little extra flour', /unclear/],
   ['2 tbsp honey', /Not a metric/],
   ['1 heaped tsp cinnamon', /Not a metric/],
   ['1 loosely packed cup mint', /Not a metric/],
@@ -156,6 +159,9 @@ test.each([
   '100 g butter, plus 20 g for the tin',
   '100 g butter (plus 20 g for the tin)',
   '2 eggs + 1 yolk',
+  '2 eggs plus one yolk',
+  '2 eggs, and an extra yolk',
+  '500 g flour plus a handful',
   '500 g flour, 10 g salt',
   'Flour 500 g, salt 10 g',
   '200 ml milk mixed with 75 ml water',

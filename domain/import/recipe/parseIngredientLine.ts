@@ -88,7 +88,7 @@ const EXTRA_AMOUNT = new RegExp(
 );
 /** Numbers left in a name that would change the amount: "x 2", "and 1 yolk", "and a half". */
 const AMOUNT_IN_NAME =
-  /(?:^| )(?:[x×] ?\d|(?:and|&|or) [1-9¼-¾]\d? )|^(?:and|to|thirds?|quarters?|half|hundred|thousand|each) /i;
+  /(?:^| )(?:[x×] ?\d|(?:and|&|or) [1-9¼-¾]\d? )|^(?:\+|plus|minus|and|to|thirds?|quarters?|half|hundred|thousand|each) /i;
 /** A number that is part of a flour's name: "Type 55", "00". */
 const FLOUR_GRADE = /(?:\b(?:type?|tipo|t|no\.?) ?\d+|\b0+|\d{3})$/i;
 /** A bare number beside one of these is a weight without its unit, not a count. */
