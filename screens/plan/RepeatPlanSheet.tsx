@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import ActionButton from '../../components/ActionButton';
 import ListRow from '../../components/ListRow';
 import RowGroup from '../../components/RowGroup';
@@ -8,7 +8,7 @@ import { formatRelativeDay, type Day } from '../../domain/days';
 import { repeatPlan } from '../../domain/plan/actions';
 import { readEarlierPlans } from '../../domain/plan/queries';
 import { useAction } from '../../hooks/useAction';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useLimitedQuery } from '../../hooks/useLimitedQuery';
 
 const PAGE_SIZE = 7;
 
@@ -23,8 +23,11 @@ export default function RepeatPlanSheet({
   today,
   onClose,
 }: RepeatPlanSheetProps): ReactElement | null {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const plans = useLiveQuery(readEarlierPlans, day, limit + 1);
+  const {
+    rows: plans,
+    hasMore,
+    loadMore,
+  } = useLimitedQuery(readEarlierPlans, [day], PAGE_SIZE);
   const runRepeat = useAction(repeatPlan);
 
   async function repeatDay(sourceDay: Day): Promise<void> {
@@ -43,7 +46,7 @@ export default function RepeatPlanSheet({
       ) : (
         <>
           <RowGroup>
-            {plans.slice(0, limit).map(plan => (
+            {plans.map(plan => (
               <ListRow
                 key={plan.day}
                 title={formatRelativeDay(plan.day, today)}
@@ -54,11 +57,11 @@ export default function RepeatPlanSheet({
               />
             ))}
           </RowGroup>
-          {plans.length > limit && (
+          {hasMore && (
             <ActionButton
               label="Show older"
               variant="secondary"
-              onPress={() => setLimit(limit * 2)}
+              onPress={loadMore}
             />
           )}
         </>
