@@ -8,7 +8,7 @@ import {
 } from '../collections';
 import type { Ingredient } from '../ingredients/records';
 import type { Reader } from '../storage/reader';
-import { convertQty, isMassUnit, type Amount } from '../units';
+import { convertQty, isMassUnit, isSameFamily, type Amount } from '../units';
 import type { Recipe, RecipeLine } from './records';
 
 export interface Formula {
@@ -81,6 +81,31 @@ export function getLineName(graph: RecipeGraph, line: RecipeLine): string {
     return getFormula(graph, line.subRecipeId).recipe.name;
   }
   return line.freeName ?? '';
+}
+
+/** Identifies the ingredient, sub-recipe or free text of `line`. */
+export function getLineSourceKey(line: RecipeLine): string | null {
+  return line.ingredientId ?? line.subRecipeId ?? line.freeName;
+}
+
+/** Saving gives a changed line a new id. Returns the line of `after` that replaced `lineId`, if only one can have. */
+export function findReplacementLine(
+  before: Formula,
+  after: Formula,
+  lineId: string | null,
+): RecipeLine | undefined {
+  const oldLines = indexById(before.lines);
+  const oldLine = before.lines.find(({ id }) => id === lineId);
+  if (!oldLine || after.lines.some(({ id }) => id === lineId)) {
+    return undefined;
+  }
+  const candidates = after.lines.filter(
+    line =>
+      !oldLines.has(line.id) &&
+      getLineSourceKey(line) === getLineSourceKey(oldLine) &&
+      isSameFamily(line.unit, oldLine.unit),
+  );
+  return candidates.length === 1 ? candidates[0] : undefined;
 }
 
 /** Sums the mass amounts in grams, ignoring volumes and counts. */

@@ -14,6 +14,7 @@ import {
 import type { Reader } from '../storage/reader';
 import { getLargestUnit, isSameFamily, UNITS } from '../units';
 import {
+  getLineSourceKey,
   getOutput,
   readRecipeGraph,
   type Formula,
@@ -112,11 +113,7 @@ function reuseLineIds(
   storedLines: RecipeLine[],
 ): RecipeLine[] {
   const toKey = (line: RecipeLine): string =>
-    [
-      line.ingredientId ?? line.subRecipeId ?? line.freeName,
-      line.qty,
-      line.unit,
-    ].join('/');
+    [getLineSourceKey(line), line.qty, line.unit].join('/');
   const unusedLines = groupBy(sortByPosition(storedLines), toKey);
   return lines.map(line => ({
     ...line,

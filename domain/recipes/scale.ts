@@ -37,6 +37,8 @@ export interface ScaleForm {
   storedAmount: number | null;
   unit: Unit;
   pieces: string;
+  /** The unrounded value from which `pieces` was initialized. */
+  storedPieces: number;
   lossPct: string;
   lineId: string | null;
 }
@@ -98,18 +100,18 @@ export function toScaleForm(
 ): ScaleForm {
   const base = getBaseAmount(formula, mode, lineId);
   const pieceCount = mode === 'pieces' ? scale.quantity : 1;
-  const pieces = formatInputNumber(pieceCount);
   const lossPct = mode === 'pieces' ? scale.lossPct : undefined;
   const storedAmount = base.ok
     ? (base.value.qty * scale.factor * getRetainedFraction(lossPct)) /
-      Number(pieces)
+      pieceCount
     : null;
   return {
     mode,
     amount: formatInputNumber(storedAmount),
     storedAmount,
     unit: base.ok ? base.value.unit : 'g',
-    pieces,
+    pieces: formatInputNumber(pieceCount),
+    storedPieces: pieceCount,
     lossPct: formatInputNumber(lossPct ?? null),
     lineId,
   };
@@ -133,7 +135,7 @@ export function parseScaleForm(
   const parseAmount =
     form.mode === 'multiplier' ? parseMultiplier : parsePositive;
   const fields = combineFields({
-    pieces: parsePositive(form.pieces),
+    pieces: parsePositive(form.pieces, { storedValue: form.storedPieces }),
     amount: parseAmount(form.amount, {
       unit: form.unit,
       storedValue: form.storedAmount,

@@ -226,6 +226,40 @@ describe('the scaler', () => {
     expect(readRow('Water')[1]).toBe(expectedWater);
   });
 
+  test('keeps the last valid factor when the mode changes after an error', async () => {
+    await pressButtons('3×');
+    await fillFields({ Multiplier: '' });
+    await pressControl('radio', 'Target servings');
+    expect(getField('Target servings')).toHaveDisplayValue('6');
+  });
+
+  test('keeps the typed pieces after a look at another mode', async () => {
+    await pressButtons('More');
+    await pressControl('radio', 'Pieces');
+    await fillFields({ Pieces: '48', 'Piece weight': '850' });
+    await pressControl('radio', 'Total weight');
+    await pressControl('radio', 'Pieces');
+    expect(getField('Pieces')).toHaveDisplayValue('48');
+    expect(getField('Piece weight')).toHaveDisplayValue('850');
+  });
+
+  test('shows the true piece weight for a count with a long fraction', async () => {
+    await fillFields({ Multiplier: '1/3' });
+    await pressButtons('More');
+    await pressControl('radio', 'Pieces');
+    expect(getField('Piece weight')).toHaveDisplayValue('987.5');
+  });
+
+  test('keeps the amount on hand when an edit changes that line', async () => {
+    await pressButtons('More');
+    await pressControl('radio', 'One line');
+    await fillFields({ 'I have': '2000' });
+    await pressButtons('Edit');
+    await fillFields({ Quantity: '1000' }, getGroup('Line 1'));
+    await pressButtons('Save');
+    expect(readRow('Water')[1]).toBe('1.2 kg');
+  });
+
   test('keeps the target servings when an edit changes the yield', async () => {
     await pressControl('radio', 'Target servings');
     await fillFields({ 'Target servings': '4' });

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 
 /** Deeper levels would leave no room for a name and its amount. */
-const MAX_DEPTH = 6;
+const MAX_DEPTH = 4;
 
 interface IndentProps extends PropsWithChildren {
   depth: number;

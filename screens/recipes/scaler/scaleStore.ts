@@ -1,7 +1,10 @@
 import { createContext, useContext, type RefObject } from 'react';
 import type { HostInstance } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
-import type { Formula } from '../../../domain/recipes/graph';
+import {
+  findReplacementLine,
+  type Formula,
+} from '../../../domain/recipes/graph';
 import {
   createScaleForm,
   parseScaleForm,
@@ -43,27 +46,42 @@ export function createScaleStore(
   initialFormula: Formula,
   initialScale: Scale | undefined,
 ): StoreApi<ScaleState> {
-  return createStore(set => ({
-    ...toScaleValues(
-      initialFormula,
-      createScaleForm(initialFormula, initialScale),
-    ),
-    setFormula: formula =>
-      set(state =>
-        formula === state.formula ? state : toScaleValues(formula, state.form),
+  /** The last valid scale that the user entered. A new mode starts from it, even after an invalid one. */
+  let enteredScale = initialScale;
+
+  return createStore((set, get) => {
+    function enterForm(formula: Formula, form: ScaleForm): void {
+      set(toScaleValues(formula, form));
+      enteredScale = selectScale(get()) ?? enteredScale;
+    }
+
+    return {
+      ...toScaleValues(
+        initialFormula,
+        createScaleForm(initialFormula, initialScale),
       ),
-    updateForm: update =>
-      set(({ formula, form }) =>
-        toScaleValues(formula, { ...form, ...update }),
-      ),
-    changeMode: (mode, lineId) =>
-      set(state =>
-        toScaleValues(
-          state.formula,
-          toScaleForm(state.formula, mode, selectScale(state), lineId),
-        ),
-      ),
-  }));
+      setFormula(newFormula) {
+        const { formula, form } = get();
+        if (newFormula !== formula) {
+          const line = findReplacementLine(formula, newFormula, form.lineId);
+          enterForm(newFormula, { ...form, lineId: line?.id ?? form.lineId });
+        }
+      },
+      updateForm(update) {
+        const { formula, form } = get();
+        enterForm(formula, { ...form, ...update });
+      },
+      changeMode(mode, lineId) {
+        const { formula } = get();
+        set(
+          toScaleValues(
+            formula,
+            toScaleForm(formula, mode, enteredScale, lineId),
+          ),
+        );
+      },
+    };
+  });
 }
 
 export const ScaleContext = createContext<StoreApi<ScaleState> | null>(null);
