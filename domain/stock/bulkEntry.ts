@@ -183,6 +183,26 @@ export interface BulkRow extends ParsedBulkEntry {
   entry: BulkEntry;
 }
 
+/** The summary lists every row on each keystroke, when only one entry has changed. */
+const validRowCache = new WeakMap<BulkEntry, BulkRow>();
+
+function parseBulkRow(
+  entry: BulkEntry,
+  ingredient: Ingredient,
+): Result<BulkRow> {
+  const cachedRow = validRowCache.get(entry);
+  if (cachedRow?.ingredient === ingredient) {
+    return succeed(cachedRow);
+  }
+  const parsed = parseBulkEntry(entry, ingredient);
+  if (!parsed.ok) {
+    return parsed;
+  }
+  const row = { ...parsed.value, ingredient, entry };
+  validRowCache.set(entry, row);
+  return succeed(row);
+}
+
 /** Parses the rows of `ingredients` that have an entry, keyed by ingredient id. */
 function parseBulkRows(
   entries: BulkEntries,
@@ -192,10 +212,7 @@ function parseBulkRows(
   for (const ingredient of ingredients) {
     const entry = entries[ingredient.id];
     if (entry) {
-      const parsed = parseBulkEntry(entry, ingredient);
-      rows[ingredient.id] = parsed.ok
-        ? succeed({ ...parsed.value, ingredient, entry })
-        : parsed;
+      rows[ingredient.id] = parseBulkRow(entry, ingredient);
     }
   }
   return rows;
