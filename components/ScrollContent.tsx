@@ -12,7 +12,6 @@ import {
   type ScrollControls,
   type Viewport,
 } from '../contexts/ScrollContext';
-import { GUTTER } from '../theme/layout';
 import ScrollViewport from './ScrollViewport';
 
 /** After a rejection, messages appear, sections expand and windowed rows mount for about this long. */
@@ -46,10 +45,10 @@ export default function ScrollContent({
 
     function isInViewport(view: HostInstance): boolean {
       const { top, bottom } = measureViewport(view);
-      return (
-        bottom > -VIEWPORT_MARGIN &&
-        top < view.getBoundingClientRect().height + VIEWPORT_MARGIN
-      );
+      const isBelow = bottom < -VIEWPORT_MARGIN;
+      const isAbove =
+        top > 0 && top > view.getBoundingClientRect().height + VIEWPORT_MARGIN;
+      return !isBelow && !isAbove;
     }
 
     return {
@@ -76,7 +75,8 @@ export default function ScrollContent({
     );
     if (tops.length > 0) {
       scrollRef.current?.scrollTo({
-        y: Math.max(Math.min(...tops) - GUTTER, 0),
+        // The space above the field shows what it belongs to, such as a line's ingredient.
+        y: Math.max(Math.min(...tops) - viewportHeight.current / 4, 0),
         animated: false,
       });
     }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ROW_HEIGHT } from '../theme/layout';
 import Card from './Card';
 import Separator from './Separator';
 import WindowedRows from './WindowedRows';
@@ -21,7 +20,6 @@ export default function WindowedRowGroup<T extends { id: string }>({
     <Card className="px-4">
       <WindowedRows
         items={items}
-        estimatedRowHeight={ROW_HEIGHT}
         renderRow={(item, index) => (
           <>
             {index > 0 && <Separator />}

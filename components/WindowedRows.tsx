@@ -8,20 +8,28 @@ import {
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollContext } from '../contexts/ScrollContext';
-import { updateRowWindow } from './rowWindow';
+import { ROW_HEIGHT } from '../theme/layout';
+import { findRowsWithin, updateRowWindow } from './rowWindow';
 
 /** A list up to this length is mounted whole, right after its first screenful. */
 const MAX_UNWINDOWED_ROW_COUNT = 15;
 const ALL_ROWS = { start: 0, end: Infinity };
+/** How far beyond the viewport rows are mounted, in points. */
+const OVERSCAN = { readOnly: 300, editable: 600 };
+
+function getDefaultRowHeight(): number {
+  return ROW_HEIGHT;
+}
 
 interface WindowedRowsProps<T> {
   items: readonly T[];
-  estimatedRowHeight: number;
+  /** Must be a stable reference. */
+  estimateRowHeight?: (item: T) => number;
   renderRow: (item: T, index: number) => ReactElement;
-  /** Keeps added and touched rows mounted, so that their fields keep their focus and state. */
+  /** Set for rows of fields, which are slow to mount and must keep their focus and state once touched. */
   isEditable?: boolean;
   /** Keeps a row mounted outside the viewport, for example to scroll to its error. */
-  isPinned?: (index: number) => boolean;
+  isPinned?: (item: T, index: number) => boolean;
 }
 
 /**
@@ -30,7 +38,7 @@ interface WindowedRowsProps<T> {
  */
 export default function WindowedRows<T extends { id: string }>({
   items,
-  estimatedRowHeight,
+  estimateRowHeight = getDefaultRowHeight,
   renderRow,
   isEditable = false,
   isPinned,
@@ -39,12 +47,15 @@ export default function WindowedRows<T extends { id: string }>({
   const { height: windowHeight } = useWindowDimensions();
   const containerRef = useRef<View>(null);
   const [rowHeights] = useState(() => new Map<string, number>());
-  const [initialIds] = useState(() => new Set(items.map(({ id }) => id)));
   const [touchedIds] = useState(() => new Set<string>());
-  const [rowWindow, setRowWindow] = useState({
-    start: 0,
-    end: Math.floor(windowHeight / estimatedRowHeight),
-  });
+  const [rowWindow, setRowWindow] = useState(() =>
+    findRowsWithin(items.map(estimateRowHeight), {
+      top: 0,
+      bottom: windowHeight,
+    }),
+  );
+
+  const overscan = isEditable ? OVERSCAN.editable : OVERSCAN.readOnly;
 
   useEffect(() => {
     if (!scroll || items.length <= MAX_UNWINDOWED_ROW_COUNT) {
@@ -55,9 +66,11 @@ export default function WindowedRows<T extends { id: string }>({
       if (containerRef.current) {
         const viewport = scroll.measureViewport(containerRef.current);
         const heights = items.map(
-          ({ id }) => rowHeights.get(id) ?? estimatedRowHeight,
+          item => rowHeights.get(item.id) ?? estimateRowHeight(item),
         );
-        setRowWindow(current => updateRowWindow(current, heights, viewport));
+        setRowWindow(current =>
+          updateRowWindow(current, heights, viewport, overscan),
+        );
       }
     };
     followViewport();
@@ -65,22 +78,27 @@ export default function WindowedRows<T extends { id: string }>({
     return () => {
       scroll.viewportListeners.delete(followViewport);
     };
-  }, [scroll, items, rowHeights, estimatedRowHeight]);
+  }, [scroll, items, rowHeights, estimateRowHeight, overscan]);
 
-  function isMounted(id: string, index: number): boolean {
-    return (
+  function isMounted(item: T, index: number): boolean {
+    if (
       (index >= rowWindow.start && index < rowWindow.end) ||
-      (isEditable && (touchedIds.has(id) || !initialIds.has(id))) ||
-      Boolean(isPinned?.(index))
-    );
+      isPinned?.(item, index)
+    ) {
+      return true;
+    }
+    // A row that a fling skipped is measured now. Otherwise it would shift the list when scrolled back to.
+    return isEditable
+      ? touchedIds.has(item.id)
+      : index < rowWindow.start && !rowHeights.has(item.id);
   }
 
   const rows: ReactElement[] = [];
   let skippedHeight = 0;
   for (const [index, item] of items.entries()) {
     const { id } = item;
-    if (!isMounted(id, index)) {
-      skippedHeight += rowHeights.get(id) ?? estimatedRowHeight;
+    if (!isMounted(item, index)) {
+      skippedHeight += rowHeights.get(id) ?? estimateRowHeight(item);
       continue;
     }
     rows.push(

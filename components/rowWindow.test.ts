@@ -1,14 +1,20 @@
 import { updateRowWindow } from './rowWindow';
 
 const ROW_HEIGHTS = Array.from({ length: 100 }, () => 100);
+const OVERSCAN = 450;
 const NO_ROWS = { start: 0, end: 0 };
 
 function scrollTo(top, current = NO_ROWS, height = 600) {
-  return updateRowWindow(current, ROW_HEIGHTS, { top, bottom: top + height });
+  return updateRowWindow(
+    current,
+    ROW_HEIGHTS,
+    { top, bottom: top + height },
+    OVERSCAN,
+  );
 }
 
-test('covers the viewport and 250 points on each side', () => {
-  expect(scrollTo(2000)).toEqual({ start: 17, end: 29 });
+test('covers the viewport and the overscan on each side', () => {
+  expect(scrollTo(2000)).toEqual({ start: 15, end: 31 });
 });
 
 test.each([
@@ -27,5 +33,5 @@ test('returns the same window after a small shift', () => {
 });
 
 test('shrinks when the keyboard covers part of the viewport', () => {
-  expect(scrollTo(0, scrollTo(0), 300)).toEqual({ start: 0, end: 6 });
+  expect(scrollTo(0, scrollTo(0), 300)).toEqual({ start: 0, end: 8 });
 });

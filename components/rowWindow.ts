@@ -1,8 +1,6 @@
 import type { Viewport } from '../contexts/ScrollContext';
 
-/** How far beyond the viewport rows are mounted, in points. FlashList uses the same distance. */
-const OVERSCAN = 250;
-/** The window stays as it is while the overscan is within this many points of `OVERSCAN`. */
+/** The window stays as it is while its edges are within this many points of the requested overscan. */
 const OVERSCAN_TOLERANCE = 60;
 
 /** The indexes of the mounted rows; `end` is exclusive. */
@@ -11,23 +9,23 @@ export interface RowWindow {
   end: number;
 }
 
-function findRowsWithin(
+export function findRowsWithin(
   rowHeights: readonly number[],
   { top, bottom }: Viewport,
-  margin: number,
+  margin = 0,
 ): RowWindow {
-  const window = { start: 0, end: 0 };
+  const rows = { start: 0, end: 0 };
   let rowTop = 0;
   for (const height of rowHeights) {
     if (rowTop + height <= top - margin) {
-      window.start++;
+      rows.start++;
     }
     if (rowTop < bottom + margin) {
-      window.end++;
+      rows.end++;
     }
     rowTop += height;
   }
-  return window;
+  return rows;
 }
 
 function containsWindow(outer: RowWindow, inner: RowWindow): boolean {
@@ -35,18 +33,19 @@ function containsWindow(outer: RowWindow, inner: RowWindow): boolean {
 }
 
 /**
- * Returns the rows to mount for `viewport`. After a small shift, such as an
- * error message appearing above the list, it returns `current` itself.
+ * Returns the rows within `overscan` points of `viewport`. After a small shift,
+ * such as an error message appearing above the list, it returns `current` itself.
  */
 export function updateRowWindow(
   current: RowWindow,
   rowHeights: readonly number[],
   viewport: Viewport,
+  overscan: number,
 ): RowWindow {
   const findRows = (margin: number): RowWindow =>
     findRowsWithin(rowHeights, viewport, margin);
   const isCloseEnough =
-    containsWindow(current, findRows(OVERSCAN - OVERSCAN_TOLERANCE)) &&
-    containsWindow(findRows(OVERSCAN + OVERSCAN_TOLERANCE), current);
-  return isCloseEnough ? current : findRows(OVERSCAN);
+    containsWindow(current, findRows(overscan - OVERSCAN_TOLERANCE)) &&
+    containsWindow(findRows(overscan + OVERSCAN_TOLERANCE), current);
+  return isCloseEnough ? current : findRows(overscan);
 }

@@ -1,29 +1,36 @@
 import { act, render } from '@testing-library/react-native';
 import { useLayoutEffect, useRef } from 'react';
 import { createStore } from 'zustand';
-import { ScrollContext } from '../contexts/ScrollContext';
+import ScrollContent from '../components/ScrollContent';
 import { useViewportFirstState } from './useViewportFirstState';
 
 const selectCount = state => state.count;
 
 test('commits the views in the viewport before the others', async () => {
   const store = createStore(() => ({ count: 0 }));
-  const commits = [];
+  const updatedNames = [];
 
-  function Counter({ name }) {
-    const count = useViewportFirstState(store, selectCount, useRef(name));
+  function Counter({ name, top }) {
+    const viewRef = useRef({
+      getBoundingClientRect: () => ({ top, height: 200 }),
+    });
+    const count = useViewportFirstState(store, selectCount, viewRef);
     useLayoutEffect(() => {
-      commits.push(`${name} ${count}`);
+      if (count === 1) {
+        updatedNames.push(name);
+      }
     }, [name, count]);
     return null;
   }
 
   render(
-    <ScrollContext value={{ isInViewport: view => view === 'visible' }}>
-      <Counter name="hidden" />
-      <Counter name="visible" />
-    </ScrollContext>,
+    <ScrollContent>
+      <Counter name="above" top={-500} />
+      <Counter name="below" top={5000} />
+      <Counter name="partly visible" top={-100} />
+      <Counter name="visible" top={300} />
+    </ScrollContent>,
   );
   await act(async () => store.setState({ count: 1 }));
-  expect(commits).toEqual(['hidden 0', 'visible 0', 'visible 1', 'hidden 1']);
+  expect(updatedNames).toEqual(['partly visible', 'visible', 'above', 'below']);
 });

@@ -52,3 +52,59 @@ test('the scaler keeps its rows in place when exact grams appear', async ({
   await expect(app.getText('1125 g')).toBeVisible();
   expect(await app.getRow('Salt').boundingBox()).toEqual(initialBox);
 });
+
+test('a field keeps its focus while it is scrolled far away', async ({
+  app,
+}) => {
+  await app.fillFields({
+    'Recipe text': ['Blend', 'Makes 1', ...LINES].join('\n'),
+  });
+  await app.tapButtons('Review');
+  const firstLine = app.getControl('group', 'Line 1');
+  await app.tapControl('textbox', 'Quantity', firstLine);
+  await app.getControl('button', 'Add line').scrollIntoViewIfNeeded();
+  await expect(app.getControl('group', 'Line 2')).toBeHidden();
+  await expect(app.getControl('textbox', 'Quantity', firstLine)).toBeFocused();
+});
+
+test('scrolling back over skipped rows does not change the page height', async ({
+  app,
+}) => {
+  const tallLines = LINES.map(
+    line => `${line} with a name that is long enough to wrap`,
+  );
+  await app.fillFields({
+    'Recipe text': ['Blend', 'Makes 1', ...tallLines].join('\n'),
+  });
+  await app.tapButtons('Review', 'Save');
+  const total = app.getRow('Total weight');
+  const measureListHeight = async () =>
+    (await total.boundingBox()).y -
+    (await app.getText('Ingredients').boundingBox()).y;
+  await total.scrollIntoViewIfNeeded();
+  await expect(app.getText('1 g')).toBeHidden();
+  await total.scrollIntoViewIfNeeded();
+  await expect(app.getText('40 g')).toBeVisible();
+  const initialHeight = await measureListHeight();
+
+  await app.page.mouse.move(200, 400);
+  await app.page.mouse.wheel(0, -1400);
+  await expect(app.getText('20 g')).toBeVisible();
+  expect(await measureListHeight()).toBe(initialHeight);
+});
+
+test('the estimator keeps its scroll position while a number is half typed', async ({
+  app,
+}) => {
+  await app.fillFields({
+    'Recipe text': ['Blend', 'Makes 1', ...LINES].join('\n'),
+  });
+  await app.tapButtons('Review', 'Save', 'Estimate Cost');
+  await expect(app.getRow('Subtotal')).toBeVisible();
+  const field = app.getControl('textbox', 'Multiplier');
+  await field.evaluate(element => element.scrollIntoView());
+  const { y } = await field.boundingBox();
+  await field.fill('0.');
+  await expect(app.getRow('Subtotal')).toBeHidden();
+  expect(Math.abs((await field.boundingBox()).y - y)).toBeLessThan(2);
+});

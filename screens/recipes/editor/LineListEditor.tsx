@@ -10,11 +10,17 @@ import type { LineCatalog } from '../../../domain/recipes/queries';
 import {
   EMPTY_LINE_FORM,
   type RecipeForm,
+  type RecipeLineForm,
 } from '../../../domain/recipes/recipeForm';
 import LineCard from './LineCard';
 import { createLineOptions } from './lineOptions';
 
 const LINE_CARD_HEIGHT = 252;
+const HEADING_CARD_HEIGHT = 160;
+
+function estimateCardHeight({ type }: RecipeLineForm): number {
+  return type === 'heading' ? HEADING_CARD_HEIGHT : LINE_CARD_HEIGHT;
+}
 
 interface LineListEditorProps {
   catalog: LineCatalog;
@@ -40,9 +46,11 @@ export default function LineListEditor({
     <Section title="Ingredients">
       <WindowedRows
         items={fields}
-        estimatedRowHeight={LINE_CARD_HEIGHT}
+        estimateRowHeight={estimateCardHeight}
         isEditable
-        isPinned={index => errors.lines?.[index] !== undefined}
+        isPinned={({ id }, index) =>
+          !initialIds.has(id) || errors.lines?.[index] !== undefined
+        }
         renderRow={({ id, type, reviewNote }, index) => (
           <View className="pb-3">
             <LineCard

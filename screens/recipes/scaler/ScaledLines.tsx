@@ -7,7 +7,6 @@ import {
   listOutlineRows,
   type OutlineRow,
 } from '../../../domain/recipes/outline';
-import { ROW_HEIGHT } from '../../../theme/layout';
 import LineHeading from '../LineHeading';
 import Indent from './Indent';
 import ScaledLineRow from './ScaledLineRow';
@@ -54,7 +53,6 @@ export default function ScaledLines({
   return (
     <WindowedRows
       items={rows}
-      estimatedRowHeight={ROW_HEIGHT}
       renderRow={row => <Indent depth={row.depth}>{renderContent(row)}</Indent>}
     />
   );
