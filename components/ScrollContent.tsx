@@ -102,6 +102,7 @@ export default function ScrollContent({
     <ScrollViewport scrollBy={scrollBy}>
       <ScrollView
         ref={scrollRef}
+        testID="scroll-content"
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onLayout={event => {

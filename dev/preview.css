@@ -38,3 +38,8 @@ textarea:focus-visible {
   display: flex !important;
   visibility: hidden;
 }
+
+/* As a flex container, the scroll view makes Chromium lay out all its content again on every keystroke. */
+[data-testid='scroll-content'] {
+  display: block !important;
+}
