@@ -46,6 +46,7 @@ export default function ScrollContent({
     function isInViewport(view: HostInstance): boolean {
       const { top, bottom } = measureViewport(view);
       const isBelow = bottom < -VIEWPORT_MARGIN;
+      // The height is measured only for a view that starts above the viewport.
       const isAbove =
         top > 0 && top > view.getBoundingClientRect().height + VIEWPORT_MARGIN;
       return !isBelow && !isAbove;

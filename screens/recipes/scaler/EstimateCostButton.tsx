@@ -3,7 +3,7 @@ import Calculator from 'lucide-react-native/icons/calculator';
 import type { ReactElement } from 'react';
 import ActionButton from '../../../components/ActionButton';
 import type { Navigation } from '../../../navigation/types';
-import { useScaleButton } from './scaleStore';
+import { useScaleButton } from './scaleContext';
 
 interface EstimateCostButtonProps {
   recipeId: string;

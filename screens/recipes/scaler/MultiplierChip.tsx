@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import Chip from '../../../components/Chip';
-import { selectFactor, useScaleState } from './scaleStore';
+import { useScaleState } from './scaleContext';
+import { selectFactor } from './scaleStore';
 
 interface MultiplierChipProps {
   multiplier: number;

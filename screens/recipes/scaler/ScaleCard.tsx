@@ -9,7 +9,7 @@ import type { RecipeDetail } from '../../../domain/recipes/queries';
 import type { ScaleMode } from '../../../domain/recipes/scale';
 import ScaledYield from './ScaledYield';
 import ScaleFields from './ScaleFields';
-import { useScaleState } from './scaleStore';
+import { useScaleState } from './scaleContext';
 
 const MAIN_MODES: Option<ScaleMode>[] = [
   { value: 'multiplier', label: 'Multiplier' },

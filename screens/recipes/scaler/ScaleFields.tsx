@@ -11,7 +11,7 @@ import { joinDetails } from '../../../domain/text';
 import { listFamilyUnits } from '../../../domain/units';
 import MultiplierChip from './MultiplierChip';
 import ScaleNumberField from './ScaleNumberField';
-import { useScaleState } from './scaleStore';
+import { useScaleState } from './scaleContext';
 
 const MULTIPLIER_PRESETS = [0.5, 2, 3];
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import TextField from '../../../components/fields/TextField';
-import { useScaleState } from './scaleStore';
+import { useScaleState } from './scaleContext';
 
 interface ScaleNumberFieldProps {
   field: 'amount' | 'pieces' | 'lossPct';

@@ -8,11 +8,8 @@ import {
 import { useStore } from 'zustand';
 import type { Formula } from '../../../domain/recipes/graph';
 import type { Scale } from '../../../domain/recipes/scale';
-import {
-  createScaleStore,
-  IsScaleValidContext,
-  ScaleContext,
-} from './scaleStore';
+import { IsScaleValidContext, ScaleContext } from './scaleContext';
+import { createScaleStore } from './scaleStore';
 
 interface ScaleProviderProps extends PropsWithChildren {
   formula: Formula;

@@ -7,7 +7,8 @@ import {
   isDisplayLossy,
 } from '../../../domain/amounts';
 import type { Unit } from '../../../domain/units';
-import { selectFactor, useDisplayedScale } from './scaleStore';
+import { useDisplayedScale } from './scaleContext';
+import { selectFactor } from './scaleStore';
 
 /** Stands in for an amount while the scale is invalid. */
 export const NO_AMOUNT = '–';

@@ -4,7 +4,8 @@ import ValueRow from '../../../components/ValueRow';
 import type { Formula } from '../../../domain/recipes/graph';
 import { calculateLineTotals } from '../../../domain/recipes/totals';
 import ScaledAmount from './ScaledAmount';
-import { selectScale, useDisplayedScale } from './scaleStore';
+import { useDisplayedScale } from './scaleContext';
+import { selectScale } from './scaleStore';
 import TotalRow from './TotalRow';
 
 interface ScaledTotalsProps {

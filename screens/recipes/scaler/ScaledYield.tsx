@@ -3,7 +3,7 @@ import Typography from '../../../components/Typography';
 import { formatServings } from '../../../domain/amounts';
 import { formatDecimal } from '../../../domain/numbers/formatNumber';
 import { joinDetails } from '../../../domain/text';
-import { useScaleState } from './scaleStore';
+import { useScaleState } from './scaleContext';
 
 export default function ScaledYield(): ReactElement {
   const text = useScaleState(

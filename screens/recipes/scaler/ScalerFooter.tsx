@@ -6,7 +6,7 @@ import ButtonRow from '../../../components/ButtonRow';
 import type { Recipe } from '../../../domain/recipes/records';
 import type { Navigation } from '../../../navigation/types';
 import { useOpenWeighOut } from '../useOpenWeighOut';
-import { useScaleButton } from './scaleStore';
+import { useScaleButton } from './scaleContext';
 
 interface ScalerFooterProps {
   recipe: Recipe;

@@ -3,7 +3,7 @@ import ActionButton from '../../../components/ActionButton';
 import type { Recipe } from '../../../domain/recipes/records';
 import { scaleByFactor } from '../../../domain/recipes/scale';
 import { useOpenWeighOut } from '../useOpenWeighOut';
-import { useScaleButton } from './scaleStore';
+import { useScaleButton } from './scaleContext';
 
 interface WeighSubRecipeButtonProps {
   recipe: Recipe;
