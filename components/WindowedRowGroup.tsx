@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import Card from './Card';
-import Separator from './Separator';
 import WindowedRows from './WindowedRows';
 
 interface WindowedRowGroupProps<T> {
@@ -18,15 +17,7 @@ export default function WindowedRowGroup<T extends { id: string }>({
   }
   return (
     <Card className="px-4">
-      <WindowedRows
-        items={items}
-        renderRow={(item, index) => (
-          <>
-            {index > 0 && <Separator />}
-            {renderRow(item)}
-          </>
-        )}
-      />
+      <WindowedRows items={items} hasSeparators renderRow={renderRow} />
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { ScrollContext } from '../contexts/ScrollContext';
 import { ROW_HEIGHT } from '../theme/layout';
 import { findRowsWithin, updateRowWindow } from './rowWindow';
+import Separator from './Separator';
 
 /** A list up to this length is mounted whole, right after its first screenful. */
 const MAX_UNWINDOWED_ROW_COUNT = 15;
@@ -26,6 +27,7 @@ interface WindowedRowsProps<T> {
   /** Must be a stable reference. */
   estimateRowHeight?: (item: T) => number;
   renderRow: (item: T, index: number) => ReactElement;
+  hasSeparators?: boolean;
   /** Set for rows of fields, which are slow to mount and must keep their focus and state once touched. */
   isEditable?: boolean;
   /** Keeps a row mounted outside the viewport, for example to scroll to its error. */
@@ -40,6 +42,7 @@ export default function WindowedRows<T extends { id: string }>({
   items,
   estimateRowHeight = getDefaultRowHeight,
   renderRow,
+  hasSeparators = false,
   isEditable = false,
   isPinned,
 }: WindowedRowsProps<T>): ReactElement {
@@ -113,6 +116,7 @@ export default function WindowedRows<T extends { id: string }>({
           return false;
         }}
       >
+        {hasSeparators && index > 0 && <Separator />}
         {renderRow(item, index)}
       </View>,
     );

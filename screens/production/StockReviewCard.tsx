@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import CheckboxRow from '../../components/CheckboxRow';
 import RowGroup from '../../components/RowGroup';
 import SwitchRow from '../../components/SwitchRow';
+import WindowedRows from '../../components/WindowedRows';
 import { formatAmount, formatSignedAmount } from '../../domain/amounts';
 import { toggleItem } from '../../domain/collections';
 import { joinNames } from '../../domain/names';
@@ -96,11 +97,10 @@ export default function StockReviewCard({
   function renderLine(line: StockReviewLine): ReactElement {
     const { id, name, unit, stockQty } = line.ingredient;
     if (line.delta === 0) {
-      return <StockChangeRow key={id} line={line} />;
+      return <StockChangeRow line={line} />;
     }
     return (
       <CheckboxRow
-        key={id}
         label={name}
         caption={`${formatAmount(stockQty, unit)} in stock`}
         value={formatSignedAmount(line.delta, unit)}
@@ -126,7 +126,16 @@ export default function StockReviewCard({
         isOn={isOn}
         onChange={value => updateChoice({ updateStock: value })}
       />
-      {visibleLines.map(renderLine)}
+      {visibleLines.length > 0 && (
+        <WindowedRows
+          items={visibleLines.map(line => ({
+            ...line,
+            id: line.ingredient.id,
+          }))}
+          hasSeparators
+          renderRow={renderLine}
+        />
+      )}
     </RowGroup>
   );
 }
