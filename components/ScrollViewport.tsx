@@ -10,7 +10,9 @@ import {
   KeepVisibleContext,
   type KeepViewVisible,
 } from '../contexts/KeepVisibleContext';
-import { GUTTER } from '../theme/layout';
+
+/** Leaves room under the active field for a line of text, such as its error. */
+const BOTTOM_MARGIN = 44;
 
 interface ScrollViewportProps extends PropsWithChildren {
   /** Scrolls the child down by `distance`. Must be a stable reference. */
@@ -33,7 +35,7 @@ export default function ScrollViewport({
             const offset = top - viewportTop;
             const distance = Math.min(
               offset,
-              offset + height + GUTTER - viewportHeight,
+              offset + height + BOTTOM_MARGIN - viewportHeight,
             );
             if (distance > 0) {
               scrollBy(distance);

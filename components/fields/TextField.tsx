@@ -18,6 +18,8 @@ export interface TextFieldProps extends FieldProps, TextInputProps {
   isTall?: boolean;
   /** The unit or currency, shown at the end of the field. */
   suffix?: string;
+  /** Set to false if the caller shows `error` itself; the field is still outlined. */
+  hasErrorText?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -29,6 +31,7 @@ export default function TextField({
   isNumeric = false,
   isTall = false,
   suffix,
+  hasErrorText = true,
   multiline,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -38,7 +41,7 @@ export default function TextField({
     <FieldFrame
       label={label}
       hint={hint}
-      error={error}
+      error={hasErrorText ? error : undefined}
       className={className}
       isActive={isFocused}
     >

@@ -40,18 +40,23 @@ test('the scaler updates the total below the viewport', async ({ app }) => {
   await expect(app.getRow('Total weight')).toContainText('410 g');
 });
 
-test('the scaler keeps its rows in place when exact grams appear', async ({
-  app,
-}) => {
-  await app.fillFields({
-    'Recipe text': ['Loaf', 'Makes 1', '375 g rye', '9 g salt'].join('\n'),
+for (const [multiplier, text] of [
+  ['3', '1125 g'],
+  ['0', 'Must be more than 0'],
+]) {
+  test(`the scaler keeps its rows in place when "${text}" appears`, async ({
+    app,
+  }) => {
+    await app.fillFields({
+      'Recipe text': ['Loaf', 'Makes 1', '375 g rye', '9 g salt'].join('\n'),
+    });
+    await app.tapButtons('Review', 'Save', '2×');
+    const initialBox = await app.getRow('Salt').boundingBox();
+    await app.fillFields({ Multiplier: multiplier });
+    await expect(app.getText(text)).toBeVisible();
+    expect(await app.getRow('Salt').boundingBox()).toEqual(initialBox);
   });
-  await app.tapButtons('Review', 'Save', '2×');
-  const initialBox = await app.getRow('Salt').boundingBox();
-  await app.tapButtons('3×');
-  await expect(app.getText('1125 g')).toBeVisible();
-  expect(await app.getRow('Salt').boundingBox()).toEqual(initialBox);
-});
+}
 
 test('a field keeps its focus while it is scrolled far away', async ({
   app,

@@ -233,6 +233,15 @@ describe('the scaler', () => {
     expect(getField('Target servings')).toHaveDisplayValue('6');
   });
 
+  test('names the field in error when scaling by pieces', async () => {
+    await pressButtons('More');
+    await pressControl('radio', 'Pieces');
+    await fillFields({ 'Loss %': '100' });
+    expect(
+      screen.getByText('Loss %: Must be between 0 and 99.9'),
+    ).toBeOnTheScreen();
+  });
+
   test('keeps the typed pieces after a look at another mode', async () => {
     await pressButtons('More');
     await pressControl('radio', 'Pieces');

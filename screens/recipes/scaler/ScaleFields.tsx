@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import ButtonRow from '../../../components/ButtonRow';
 import FieldRow from '../../../components/fields/FieldRow';
 import SearchSelectField from '../../../components/fields/SearchSelectField';
 import SelectField from '../../../components/fields/SelectField';
@@ -9,11 +8,14 @@ import { getLineName } from '../../../domain/recipes/graph';
 import type { RecipeDetail } from '../../../domain/recipes/queries';
 import { joinDetails } from '../../../domain/text';
 import { listFamilyUnits } from '../../../domain/units';
-import MultiplierChip from './MultiplierChip';
 import ScaleNumberField from './ScaleNumberField';
 import { useScaleState } from './scaleContext';
 
-const MULTIPLIER_PRESETS = [0.5, 2, 3];
+export const PIECES_LABELS = {
+  pieces: 'Pieces',
+  amount: 'Piece weight',
+  lossPct: 'Loss %',
+};
 
 export default function ScaleFields({
   formula,
@@ -22,9 +24,6 @@ export default function ScaleFields({
   const mode = useScaleState(({ form }) => form.mode);
   const unit = useScaleState(({ form }) => form.unit);
   const lineId = useScaleState(({ form }) => form.lineId);
-  const lineError = useScaleState(({ scale }) =>
-    scale.ok ? undefined : scale.fieldErrors.lineId,
-  );
   const updateForm = useScaleState(state => state.updateForm);
   const changeMode = useScaleState(state => state.changeMode);
 
@@ -44,16 +43,7 @@ export default function ScaleFields({
 
   switch (mode) {
     case 'multiplier':
-      return (
-        <>
-          <ScaleNumberField field="amount" label="Multiplier" />
-          <ButtonRow>
-            {MULTIPLIER_PRESETS.map(preset => (
-              <MultiplierChip key={preset} multiplier={preset} />
-            ))}
-          </ButtonRow>
-        </>
-      );
+      return <ScaleNumberField field="amount" label="Multiplier" />;
     case 'servings':
       return (
         <ScaleNumberField
@@ -66,17 +56,19 @@ export default function ScaleFields({
       return renderAmountFields('Total weight');
     case 'pieces':
       return (
-        <>
-          <FieldRow>
-            <ScaleNumberField field="pieces" label="Pieces" />
-            <ScaleNumberField
-              field="amount"
-              label="Piece weight"
-              suffix={unit}
-            />
-          </FieldRow>
-          <ScaleNumberField field="lossPct" label="Loss %" suffix="optional" />
-        </>
+        <FieldRow minWidths={[84, 104, 68]}>
+          <ScaleNumberField field="pieces" label={PIECES_LABELS.pieces} />
+          <ScaleNumberField
+            field="amount"
+            label={PIECES_LABELS.amount}
+            suffix={unit}
+          />
+          <ScaleNumberField
+            field="lossPct"
+            label={PIECES_LABELS.lossPct}
+            placeholder="0"
+          />
+        </FieldRow>
       );
     case 'line':
       return (
@@ -95,7 +87,6 @@ export default function ScaleFields({
               ),
             }))}
             value={lineId}
-            error={lineError}
             onChange={newLineId => changeMode('line', newLineId)}
           />
           {renderAmountFields('I have')}

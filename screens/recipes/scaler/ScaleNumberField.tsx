@@ -6,6 +6,7 @@ interface ScaleNumberFieldProps {
   field: 'amount' | 'pieces' | 'lossPct';
   label: string;
   suffix?: string;
+  placeholder?: string;
 }
 
 export default function ScaleNumberField({
@@ -23,6 +24,7 @@ export default function ScaleNumberField({
       isNumeric
       value={text}
       error={error}
+      hasErrorText={false}
       onChangeText={newText => updateForm({ [field]: newText })}
     />
   );

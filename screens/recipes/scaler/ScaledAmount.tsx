@@ -16,15 +16,22 @@ export const NO_AMOUNT = '–';
 interface ScaledAmountProps {
   baseQty: number;
   unit: Unit;
+  /** Keeps room for the exact grams, so that the amount does not move when they appear. */
+  hasFixedHeight?: boolean;
 }
 
 export default function ScaledAmount({
   baseQty,
   unit,
+  hasFixedHeight = false,
 }: ScaledAmountProps): ReactElement {
   const textRef = useRef<Text>(null);
   const factor = useDisplayedScale(selectFactor, textRef);
   const qty = factor === undefined ? null : baseQty * factor;
+  const exactText =
+    qty !== null && isDisplayLossy(qty, unit)
+      ? formatWeighedAmount(qty, unit)
+      : '';
   return (
     <>
       {/* With a minimum width, the name beside the amount keeps its layout while the baker types. */}
@@ -35,9 +42,9 @@ export default function ScaledAmount({
       >
         {qty === null ? NO_AMOUNT : formatAmount(qty, unit)}
       </Typography>
-      {qty !== null && isDisplayLossy(qty, unit) && (
-        <Typography variant="caption">
-          {formatWeighedAmount(qty, unit)}
+      {(exactText !== '' || hasFixedHeight) && (
+        <Typography variant="caption" className="min-h-5">
+          {exactText}
         </Typography>
       )}
     </>

@@ -30,7 +30,7 @@ export default function ScaledLineRow({
       `Base ${formatAmount(baseQty, line.unit)}`,
       percent !== null && formatPercent(percent),
     ),
-    badge: <ScaledAmount baseQty={baseQty} unit={line.unit} />,
+    badge: <ScaledAmount baseQty={baseQty} unit={line.unit} hasFixedHeight />,
   };
   if (line.subRecipeId === null) {
     return <ValueRow {...rowProps} />;
