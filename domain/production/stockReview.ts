@@ -74,6 +74,12 @@ function calculateCountedDelta(deduction: Deduction | undefined): number {
     : 0;
 }
 
+function indexByIngredientId<T extends { ingredient: Ingredient }>(
+  items: readonly T[],
+): Map<string, T> {
+  return new Map(items.map(item => [item.ingredient.id, item]));
+}
+
 /** Returns the stock changes that bring an entry to `size`. A quantity of 0 returns all that it took. */
 export function reviewStock(
   basis: StockBasis,
@@ -83,17 +89,14 @@ export function reviewStock(
   const ingredients = indexById(
     [...requirements, ...basis.deductions].map(({ ingredient }) => ingredient),
   );
+  const deductionsById = indexByIngredientId(basis.deductions);
+  const requirementsById = indexByIngredientId(requirements);
   return [...ingredients.values()]
     .filter(ingredient => ingredient.isTracked)
     .map(ingredient => {
-      const deduction = basis.deductions.find(
-        candidate => candidate.ingredient.id === ingredient.id,
-      );
+      const deduction = deductionsById.get(ingredient.id);
       const isCounted = basis.countedIngredientIds.includes(ingredient.id);
-      const requiredQty =
-        requirements.find(
-          candidate => candidate.ingredient.id === ingredient.id,
-        )?.qty ?? 0;
+      const requiredQty = requirementsById.get(ingredient.id)?.qty ?? 0;
       const reduction = (deduction?.requiredQty ?? 0) - requiredQty;
       const delta = snapStock(
         isCounted
