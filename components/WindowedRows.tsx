@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { ScrollContext } from '../contexts/ScrollContext';
+import { sumBy } from '../domain/collections';
 import { ROW_HEIGHT } from '../theme/layout';
 import { findRowsWithin, updateRowWindow } from './rowWindow';
 import Separator from './Separator';
@@ -18,13 +19,25 @@ const ALL_ROWS = { start: 0, end: Infinity };
 /** How far beyond the viewport rows are mounted, in points. */
 const OVERSCAN = { readOnly: 300, editable: 600 };
 
-function getDefaultRowHeight(): number {
-  return ROW_HEIGHT;
+function listRowHeights<T extends { id: string }>(
+  items: readonly T[],
+  measuredHeights: Map<string, number>,
+  estimateRowHeight?: (item: T) => number,
+): number[] {
+  const meanHeight =
+    measuredHeights.size === 0
+      ? ROW_HEIGHT
+      : sumBy([...measuredHeights.values()], height => height) /
+        measuredHeights.size;
+  return items.map(
+    item =>
+      measuredHeights.get(item.id) ?? estimateRowHeight?.(item) ?? meanHeight,
+  );
 }
 
 interface WindowedRowsProps<T> {
   items: readonly T[];
-  /** Must be a stable reference. */
+  /** Defaults to the mean of the measured rows. Must be a stable reference. */
   estimateRowHeight?: (item: T) => number;
   renderRow: (item: T, index: number) => ReactElement;
   hasSeparators?: boolean;
@@ -40,7 +53,7 @@ interface WindowedRowsProps<T> {
  */
 export default function WindowedRows<T extends { id: string }>({
   items,
-  estimateRowHeight = getDefaultRowHeight,
+  estimateRowHeight,
   renderRow,
   hasSeparators = false,
   isEditable = false,
@@ -52,7 +65,7 @@ export default function WindowedRows<T extends { id: string }>({
   const [rowHeights] = useState(() => new Map<string, number>());
   const [touchedIds] = useState(() => new Set<string>());
   const [rowWindow, setRowWindow] = useState(() =>
-    findRowsWithin(items.map(estimateRowHeight), {
+    findRowsWithin(listRowHeights(items, rowHeights, estimateRowHeight), {
       top: 0,
       bottom: windowHeight,
     }),
@@ -68,9 +81,7 @@ export default function WindowedRows<T extends { id: string }>({
     const followViewport = (): void => {
       if (containerRef.current) {
         const viewport = scroll.measureViewport(containerRef.current);
-        const heights = items.map(
-          item => rowHeights.get(item.id) ?? estimateRowHeight(item),
-        );
+        const heights = listRowHeights(items, rowHeights, estimateRowHeight);
         setRowWindow(current =>
           updateRowWindow(current, heights, viewport, overscan),
         );
@@ -96,12 +107,13 @@ export default function WindowedRows<T extends { id: string }>({
       : index < rowWindow.start && !rowHeights.has(item.id);
   }
 
+  const heights = listRowHeights(items, rowHeights, estimateRowHeight);
   const rows: ReactElement[] = [];
   let skippedHeight = 0;
   for (const [index, item] of items.entries()) {
     const { id } = item;
     if (!isMounted(item, index)) {
-      skippedHeight += rowHeights.get(id) ?? estimateRowHeight(item);
+      skippedHeight += heights[index] ?? 0;
       continue;
     }
     rows.push(
