@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   createSqliteBakery,
   renderApp,
@@ -6,6 +6,7 @@ import {
 } from '../support/renderApp';
 import {
   fillFields,
+  flushUpdates,
   getField,
   getGroup,
   pressButtons,
@@ -177,6 +178,14 @@ describe('the scaler', () => {
     expect(readRow('Épeautre').slice(1)).toEqual(['1.13 kg', '1125 g']);
   });
 
+  test('shows the total weight and the weight per piece', () => {
+    expect(readRow('Total weight')).toEqual([
+      '987.5 g per piece',
+      '1.98 kg',
+      '1975 g',
+    ]);
+  });
+
   test('keeps the factor when the mode changes', async () => {
     await pressButtons('3×');
     await pressControl('radio', 'Target servings');
@@ -296,6 +305,37 @@ describe('the scaler', () => {
   ])('carries the scale to %s', async (button, field, expected) => {
     await pressButtons('3×', button);
     expect(getField(field)).toHaveDisplayValue(expected);
+  });
+});
+
+describe('the scaler, with a line in ml', () => {
+  beforeEach(async () => {
+    await act(() =>
+      bakery.saveRecipe({
+        name: 'Batter',
+        lines: [
+          ['Épeautre', 500],
+          ['Beer', 330, 'ml'],
+        ],
+      }),
+    );
+    await flushUpdates();
+    await pressButtons('Batter', '3×');
+  });
+
+  test('says what the total weight leaves out', () => {
+    expect(readRow('Total weight')).toEqual([
+      'Partial: leaves out 990 ml',
+      '1.5 kg',
+    ]);
+  });
+
+  test('keeps the factor after refusing to scale by weight', async () => {
+    await pressButtons('More');
+    await pressControl('radio', 'Total weight');
+    expect(screen.getByText(/so the weight is partial/)).toBeOnTheScreen();
+    await pressControl('radio', 'Multiplier');
+    expect(getField('Multiplier')).toHaveDisplayValue('3');
   });
 });
 
